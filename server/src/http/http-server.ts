@@ -1,0 +1,45 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { ApiError } from '@plotside/contract';
+import fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import type { ServerDependencies } from '../dependencies';
+import { toApiError } from './errors';
+
+const JSON_BODY_LIMIT_BYTES = 256 * 1024;
+const PREFLIGHT_CACHE_SEC = 7200;
+
+function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const apiError = toApiError(error, request.log);
+  if (apiError.retryAfterSeconds) reply.header('retry-after', apiError.retryAfterSeconds);
+  reply.code(apiError.status).send(apiError.toResponse());
+}
+
+export async function createHttpServer({
+  settings,
+  logger,
+}: ServerDependencies): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = logger;
+  const http = fastify({
+    loggerInstance,
+    trustProxy: settings.trustedProxies,
+    bodyLimit: JSON_BODY_LIMIT_BYTES,
+    frameworkErrors: sendError,
+  });
+  await http.register(helmet);
+  await http.register(cors, {
+    origin: settings.allowedOrigins,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['date', 'etag'],
+    maxAge: PREFLIGHT_CACHE_SEC,
+  });
+  http.setErrorHandler(sendError);
+  http.setNotFoundHandler(() => {
+    throw new ApiError('notFound', 'No route matches the method and path');
+  });
+  return http;
+}

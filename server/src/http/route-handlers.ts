@@ -1,0 +1,59 @@
+import {
+  apiRoutes,
+  type ParsedRouteRequest,
+  type RouteDefinition,
+  type RouteName,
+  type RouteResponse,
+} from '@plotside/contract';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { authenticateToken, type Actor } from '../auth/sessions';
+import type { ServerContext } from '../context';
+
+type RouteCall<Name extends RouteName> = ParsedRouteRequest<Name> & {
+  request: FastifyRequest;
+  reply: FastifyReply;
+  actor: (typeof apiRoutes)[Name] extends { isPublic: true } ? undefined : Actor;
+};
+
+/** One handler per route of the contract. A handler that sends its own response returns `reply`. */
+export type RouteHandlers = {
+  [Name in RouteName]: (
+    context: ServerContext,
+    call: RouteCall<Name>,
+  ) => Promise<RouteResponse<Name> | FastifyReply>;
+};
+
+type UntypedHandler = (context: ServerContext, call: unknown) => Promise<unknown>;
+
+function getBearerToken(request: FastifyRequest): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
+/** Serves each handler behind the authentication and validation that its route declares. */
+export function registerRoutes(
+  http: FastifyInstance,
+  context: ServerContext,
+  handlers: Partial<RouteHandlers>,
+): void {
+  for (const [name, handler] of Object.entries(handlers) as [RouteName, UntypedHandler][]) {
+    const route: RouteDefinition = apiRoutes[name];
+    http.route({
+      method: route.method,
+      url: route.path,
+      async handler(request, reply) {
+        const actor = route.isPublic
+          ? undefined
+          : await authenticateToken(context.database, getBearerToken(request));
+        const result = await handler(context, {
+          request,
+          reply,
+          actor,
+          params: route.params?.parse(request.params),
+          query: route.query?.parse(request.query),
+          body: route.body?.parse(request.body),
+        });
+        return route.response || route.fileTransfer ? result : reply.code(204).send();
+      },
+    });
+  }
+}
