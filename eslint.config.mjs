@@ -53,6 +53,7 @@ export default defineConfig(
     languageOptions: { sourceType: 'commonjs', globals: { ...globals.node, ...globals.jest } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['dev/src/preview/public/*.mjs'], languageOptions: { globals: globals.browser } },
   {
     files: ['{mobile,dev/app}/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { colors } from './theme';
+
+interface SearchFieldProps {
+  placeholder: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField(props: SearchFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2 rounded-control bg-field pl-4">
+      <Icon name="magnify" color="secondary" />
+      <TextInput
+        {...props}
+        aria-label={props.placeholder}
+        inputMode="search"
+        autoCorrect={false}
+        placeholderTextColor={colors.secondary}
+        className="min-h-control min-w-0 flex-1 font-inter text-body text-primary outline-none"
+      />
+      {props.value !== '' && (
+        <IconButton
+          variant="plain"
+          icon="close"
+          label={t('clearSearch')}
+          onPress={() => props.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
