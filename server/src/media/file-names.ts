@@ -1,0 +1,4 @@
+/** The name of a file in `MediaStorage`. */
+export function getStorageName(key: string, variant?: 'thumbnail'): string {
+  return variant ? `${key}.${variant}` : key;
+}

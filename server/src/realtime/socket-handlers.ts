@@ -1,0 +1,72 @@
+import {
+  ApiError,
+  sendMessageRequestSchema,
+  type ErrorResponse,
+  type MessageAck,
+} from '@plotside/contract';
+import { authenticateToken } from '../auth/sessions';
+import type { ServerContext } from '../context';
+import { toApiError } from '../http/errors';
+import { sendMessage } from '../messages/service';
+import { listActorRooms } from './rooms';
+import type { ClientSocket, SocketServer } from './socket-server';
+
+type Acknowledge = (response: MessageAck | ErrorResponse) => void;
+
+/** Bounds the memory that one socket can occupy with unanswered sends. */
+const MAXIMUM_PENDING_SENDS = 1000;
+
+function handleSends(context: ServerContext, socket: ClientSocket): void {
+  // A socket's messages are appended one at a time, so that they keep their order.
+  let previousSend: Promise<unknown> | undefined;
+  let pendingCount = 0;
+
+  async function enqueueSend(payload: unknown): Promise<MessageAck> {
+    if (pendingCount >= MAXIMUM_PENDING_SENDS) {
+      throw new ApiError('rateLimited', `${MAXIMUM_PENDING_SENDS} sends await their ack`, 1);
+    }
+    const request = { ...sendMessageRequestSchema.parse(payload), senderId: socket.data.actor.id };
+    const startSend = () => sendMessage(context, request, socket.id);
+    const currentSend = previousSend?.then(startSend, startSend) ?? startSend();
+    previousSend = currentSend;
+    pendingCount += 1;
+    try {
+      return await currentSend;
+    } finally {
+      pendingCount -= 1;
+      if (pendingCount === 0) previousSend = undefined;
+    }
+  }
+
+  socket.on('message:send', (...values) => {
+    const acknowledge = values.find((value): value is Acknowledge => typeof value === 'function');
+    void enqueueSend(values[0])
+      .catch((error) => toApiError(error, context.logger).toResponse())
+      .then(acknowledge);
+  });
+}
+
+export function registerSocketHandlers(io: SocketServer, context: ServerContext): void {
+  const authenticateSocket = (socket: ClientSocket) =>
+    authenticateToken(context.database, socket.handshake.auth.token);
+
+  io.use((socket, next) => {
+    authenticateSocket(socket).then(
+      (actor) => {
+        socket.data.actor = actor;
+        next();
+      },
+      (error) => {
+        const apiError = toApiError(error, context.logger);
+        next(Object.assign(new Error(apiError.code), { data: apiError.toResponse() }));
+      },
+    );
+  });
+
+  io.on('connection', (socket) => {
+    void socket.join(listActorRooms(socket.data.actor));
+    handleSends(context, socket);
+    // A revocation during the handshake found this socket in no room, so the token is checked again.
+    authenticateSocket(socket).catch(() => socket.conn.close());
+  });
+}
