@@ -1,7 +1,11 @@
 import type { Database } from './database/connection';
 import type { ServerDependencies } from './dependencies';
+import type { AppendQueue } from './messages/append-queue';
+import type { Realtime } from './realtime/realtime';
 
 /** What routes, socket handlers and jobs pass to services. */
 export interface ServerContext extends ServerDependencies {
   database: Database;
+  realtime: Realtime;
+  appendQueue: AppendQueue;
 }

@@ -25,6 +25,8 @@ export interface PushNotification extends PushData {
   devices: readonly Device[];
   title: string;
   body: string;
+  /** Starts with `plotId`. A notification replaces a displayed one that has the same key. */
+  collapseKey: string;
 }
 
 /** The transport under `PushService`. */

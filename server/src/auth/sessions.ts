@@ -39,3 +39,8 @@ export async function authenticateToken(database: Database, token: unknown): Pro
   if (!actor) throw new ApiError('unauthorized', 'The bearer token is missing or revoked');
   return actor;
 }
+
+/** Revokes every token of `userId`, and with them the push registrations. */
+export async function revokeSessions(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('userId', '=', userId).execute();
+}

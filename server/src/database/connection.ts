@@ -2,19 +2,26 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { AccountTables } from './tables/accounts';
+import type { PlotTables } from './tables/plots';
 
-export type Tables = AccountTables;
+export type Tables = AccountTables & PlotTables;
 
 /** A connection pool or an open transaction. */
 export type Database = Kysely<Tables>;
 
-const CONNECTION_TIMEOUT_MS = 5000;
+export const CONNECTION_TIMEOUT_MS = 5000;
+
+export const advisoryLockKeys = { process: 1, migration: 2 } as const;
 
 // A date stays a YYYY-MM-DD string, so that it never shifts with a time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 // Every stored decimal and count has fewer than the 15 significant digits that a double keeps.
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export function createConnectionError(cause: unknown): Error {
+  return new Error('Cannot connect to PostgreSQL at DATABASE_URL', { cause });
+}
 
 export function createPool(databaseUrl: string, logger: Logger, maximumConnections = 10): pg.Pool {
   const pool = new pg.Pool({

@@ -1,48 +1,29 @@
-import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
 import { sql } from 'kysely';
-import type pg from 'pg';
 import type { ServerContext } from '../context';
 import type { Database } from './connection';
+import { addToNow } from './time';
 
 export interface Job<Payload = unknown> {
   name: string;
   /** A crontab time expression, for a job that runs periodically without a payload. */
   schedule?: string;
-  /** A rejection retries the job with exponential backoff. */
-  run(context: ServerContext, payload: Payload): Promise<void>;
+  /** A rejection retries the job with exponential backoff. `attempt` starts at 1. */
+  run(context: ServerContext, payload: Payload, attempt?: number): Promise<void>;
 }
 
-export const JOB_CONCURRENCY = 4;
+interface EnqueueOptions {
+  delaySec?: number;
+  /** The job replaces a waiting one that has the same key. */
+  key?: string;
+}
 
 /** Enqueues a job. Pass the transaction that causes it, so that both commit or neither does. */
 export async function enqueueJob<Payload>(
   database: Database,
   job: Job<Payload>,
   payload: Payload,
+  { delaySec = 0, key }: EnqueueOptions = {},
 ): Promise<void> {
-  await sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)`.execute(
-    database,
-  );
-}
-
-/** Installs the queue's own schema if necessary, and runs `jobs` until the runner is stopped. */
-export function startJobRunner(
-  context: ServerContext,
-  pool: pg.Pool,
-  jobs: readonly Job[],
-): Promise<Runner> {
-  return run({
-    pgPool: pool,
-    concurrency: JOB_CONCURRENCY,
-    noHandleSignals: true,
-    logger: new Logger(() => (level: string, message) => {
-      context.logger[level === 'error' ? 'error' : 'debug'](message);
-    }),
-    taskList: Object.fromEntries(
-      jobs.map((job) => [job.name, (payload: unknown) => job.run(context, payload)]),
-    ),
-    parsedCronItems: parseCronItems(
-      jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
-    ),
-  });
+  await sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json,
+    run_at => ${addToNow(delaySec, 'seconds')}, job_key => ${key ?? null})`.execute(database);
 }

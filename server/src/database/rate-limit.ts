@@ -41,3 +41,16 @@ export function consumeRateLimit(
 ): Promise<void> {
   return consumeQuota(database, name, rateLimits[name], subject, amount);
 }
+
+/** Returns one unit to the counter `name` of `subject`, after the counted action failed. */
+export async function refundQuota(
+  database: Database,
+  name: string,
+  subject: string,
+): Promise<void> {
+  await database
+    .updateTable('rateLimits')
+    .set({ consumed: sql`greatest(consumed - 1, 0)` })
+    .where('key', '=', `${name}:${subject}`)
+    .execute();
+}

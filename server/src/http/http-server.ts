@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { ApiError } from '@plotside/contract';
@@ -36,6 +37,14 @@ export async function createHttpServer({
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['date', 'etag'],
     maxAge: PREFLIGHT_CACHE_SEC,
+  });
+  await http.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  http.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
+    // Many HTTP clients declare a content type on a request without a body, which Fastify refuses.
+    if (!headers['transfer-encoding'] && !Number(headers['content-length'])) {
+      delete headers['content-type'];
+    }
+    done();
   });
   http.setErrorHandler(sendError);
   http.setNotFoundHandler(() => {

@@ -33,7 +33,7 @@ function getBearerToken(request: FastifyRequest): string | undefined {
 export function registerRoutes(
   http: FastifyInstance,
   context: ServerContext,
-  handlers: Partial<RouteHandlers>,
+  handlers: RouteHandlers,
 ): void {
   for (const [name, handler] of Object.entries(handlers) as [RouteName, UntypedHandler][]) {
     const route: RouteDefinition = apiRoutes[name];

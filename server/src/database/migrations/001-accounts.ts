@@ -23,6 +23,7 @@ create table users (
   check (not is_panel_expert or (role = 'technician' and cooperative_id is null))
 );
 create index on users (cooperative_id);
+create index on users (id) where is_panel_expert;
 
 create table assignments (
   farmer_id uuid primary key references users,
@@ -53,7 +54,8 @@ create index on devices (user_id);
 create index on devices (session_id);
 
 create table invites (
-  code text primary key check (length(code) = 8),
+  id uuid primary key default gen_random_uuid(),
+  code text not null unique check (length(code) = 8),
   role text not null check (role in ('farmer', 'technician', 'admin', 'expert')),
   contact text not null,
   language text not null,
@@ -67,4 +69,15 @@ create table invites (
 create index on invites (contact);
 create index on invites (cooperative_id, created_at);
 create index on invites (technician_id, created_at);
+
+create table one_time_codes (
+  id uuid primary key default gen_random_uuid(),
+  contact text not null,
+  code_hash bytea not null,
+  invite_code text,
+  language text not null,
+  attempt_count integer not null,
+  expires_at timestamptz not null
+);
+create index on one_time_codes (contact);
 `;

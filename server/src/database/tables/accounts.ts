@@ -43,6 +43,7 @@ export interface AccountTables {
     sessionId: string;
   };
   invites: {
+    id: Generated<string>;
     code: string;
     role: InviteRole;
     contact: string;
@@ -54,6 +55,25 @@ export interface AccountTables {
     status: Generated<'pending' | 'accepted' | 'expired'>;
     expiresAt: Date;
     createdAt: Generated<Date>;
+  };
+  oneTimeCodes: {
+    id: Generated<string>;
+    contact: string;
+    codeHash: Buffer;
+    /** The invite to accept when this code is verified. */
+    inviteCode: string | null;
+    language: Language;
+    /** Wrong guesses; equal on every unexpired code of a contact. */
+    attemptCount: number;
+    expiresAt: Date;
+  };
+  notificationCursors: {
+    plotId: string;
+    userId: string;
+    /** The last message that a notification job has handled for this user. */
+    sequence: number;
+    /** In the future while a job is calling the push gateway. */
+    lockedUntil: Date;
   };
   rateLimits: {
     key: string;

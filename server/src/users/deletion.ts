@@ -1,0 +1,39 @@
+import { lockContact } from '../auth/contacts';
+import { deleteCodes } from '../auth/repository';
+import { revokeSessions } from '../auth/sessions';
+import type { ServerContext } from '../context';
+import { NOW } from '../database/time';
+import { deleteInvites } from '../invites/repository';
+import { eraseUserContent, publishErasure } from '../plots/erasure';
+import { publishReassignments, transferFarmers } from './assignments';
+import { findAdminId, getAccount, lockCooperative, updateAccount } from './repository';
+
+/** The row stays, without personal data, because messages and recommendations refer to it. */
+export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
+  const { contact } = await getAccount(context.database, userId);
+  const result = await context.database.transaction().execute(async (transaction) => {
+    await lockContact(transaction, contact);
+    const { role, cooperativeId } = await getAccount(transaction, userId);
+    if (cooperativeId) await lockCooperative(transaction, cooperativeId);
+
+    const erasure = await eraseUserContent(transaction, userId);
+    await updateAccount(transaction, userId, {
+      name: '',
+      contact: null,
+      language: 'en',
+      timeZone: 'UTC',
+      deletedAt: NOW,
+    });
+    await revokeSessions(transaction, userId);
+    await deleteCodes(transaction, contact);
+    await deleteInvites(transaction, contact);
+
+    if (role === 'farmer' || !cooperativeId) return { erasure, reassignments: [] };
+    const adminId = await findAdminId(transaction, cooperativeId);
+    const reassignments = await transferFarmers(transaction, cooperativeId, userId, adminId);
+    return { erasure, reassignments };
+  });
+  context.realtime.disconnectUser(userId);
+  await publishReassignments(context, result.reassignments);
+  publishErasure(context, result.erasure);
+}
