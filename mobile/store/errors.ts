@@ -1,0 +1,1 @@
+export type { ClientError, ClientErrorCode } from '@/services/api-errors';

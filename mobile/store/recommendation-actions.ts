@@ -1,0 +1,130 @@
+import {
+  ApiError,
+  completeTreatmentRequestSchema,
+  postRecommendationRequestSchema,
+  withdrawRecommendationRequestSchema,
+  type CompleteTreatmentRequest,
+  type Recommendation,
+} from '@plotside/contract';
+import type { Transaction } from '@/database/connection';
+import { listRecommendationMessages } from '@/database/messages';
+import type { RecommendationInput } from '@/database/outbox';
+import { clearDraftFields } from '@/sync/cache/drafts';
+import { storeSettings } from '@/sync/cache/settings';
+import type { SessionContext } from '@/sync/context';
+import { writeUserData } from '@/sync/media/eviction';
+import { createEntry, discardEntries, storeEntries } from '@/sync/outbox/entries';
+import { replaceRecommendationForm } from './drafts';
+import { selectUnsentCompletion } from './recommendations';
+import { createSessionThunk } from './thunk';
+import { overlayEntries } from './views/recommendation-overlay';
+
+type Completion = Omit<CompleteTreatmentRequest, 'clientId'> & {
+  plotId: string;
+  treatmentId: string;
+};
+type Withdrawal = { plotId: string; recommendationId: string; reason: string };
+
+/** Finds a cached recommendation with the queued entries applied, so that a double tap is seen. */
+async function getRecommendation(
+  context: SessionContext,
+  sql: Transaction,
+  plotId: string,
+  isMatch: (recommendation: Recommendation) => boolean,
+): Promise<Recommendation> {
+  const messages = await listRecommendationMessages(sql, plotId);
+  const message = messages.find(({ recommendation }) => recommendation && isMatch(recommendation));
+  const recommendation =
+    message && overlayEntries(message, context.getState().outbox[plotId]).recommendation;
+  if (!recommendation) throw new ApiError('notFound', `Plot ${plotId} has no such recommendation`);
+  return recommendation;
+}
+
+/** Queues a recommendation, or a correction if `replacedRecommendationId` is set; clears its form draft. */
+export const postRecommendation = createSessionThunk(
+  'recommendations/post',
+  ({ plotId, ...fields }: RecommendationInput & { plotId: string }, context) =>
+    writeUserData(context, async (sql) => {
+      const input = postRecommendationRequestSchema.omit({ clientId: true }).parse(fields);
+      await storeEntries(context, sql, [
+        createEntry(context, plotId, { type: 'postRecommendation', input }),
+      ]);
+
+      const state = context.getState();
+      const { replacedRecommendationId } = input;
+      await clearDraftFields(
+        context,
+        sql,
+        plotId,
+        replaceRecommendationForm(state, { plotId, replacedRecommendationId, form: null }),
+      );
+      const products = [
+        ...new Set([...input.items.map(({ product }) => product), ...state.settings.products]),
+      ];
+      await storeSettings(context, sql, { products });
+    }),
+);
+
+/** Queues the withdrawal of a sent recommendation. It does nothing if that is already withdrawn. */
+export const withdrawRecommendation = createSessionThunk(
+  'recommendations/withdraw',
+  ({ plotId, recommendationId, reason }: Withdrawal, context) =>
+    writeUserData(context, async (sql) => {
+      const recommendation = await getRecommendation(
+        context,
+        sql,
+        plotId,
+        ({ id }) => id === recommendationId,
+      );
+      if (recommendation.withdrawnAt) return;
+      const entry = createEntry(context, plotId, {
+        type: 'withdrawRecommendation',
+        event: {
+          type: 'recommendationWithdrawn',
+          recommendationId,
+          recommendationMessageId: recommendation.messageId,
+          products: recommendation.items.map(({ product }) => product),
+          reason: withdrawRecommendationRequestSchema.shape.reason.parse(reason),
+          isCorrection: false,
+        },
+      });
+      await storeEntries(context, sql, [entry]);
+    }),
+);
+
+/** Queues a completion, in place of a failed one. It does nothing if the item is already completed. */
+export const completeTreatment = createSessionThunk(
+  'recommendations/completeTreatment',
+  ({ plotId, treatmentId, ...fields }: Completion, context) =>
+    writeUserData(context, async (sql) => {
+      const { completedAt, completedNote = null } = completeTreatmentRequestSchema
+        .omit({ clientId: true })
+        .parse(fields);
+      const { items, withdrawnAt } = await getRecommendation(
+        context,
+        sql,
+        plotId,
+        (recommendation) => recommendation.items.some(({ id }) => id === treatmentId),
+      );
+      const item = items.find(({ id }) => id === treatmentId);
+      if (item?.status !== 'planned') return;
+      const failedCompletion = selectUnsentCompletion(context.getState(), plotId, treatmentId);
+      if (failedCompletion) await discardEntries(context, sql, [failedCompletion.id]);
+
+      const { product, dose, unit } = item;
+      const entry = createEntry(context, plotId, {
+        type: 'completeTreatment',
+        event: {
+          type: 'treatmentCompleted',
+          treatmentId,
+          product,
+          dose,
+          unit,
+          completedAt,
+          completedNote,
+          isWithdrawn: withdrawnAt !== null,
+        },
+      });
+      await storeEntries(context, sql, [entry]);
+    }),
+);
