@@ -26,6 +26,9 @@ function getPlotId({
   return pushDataSchema.safeParse(data).data?.plotId;
 }
 
+/** Limits the prompt to once per launch. The system shows none after a final answer. */
+let permissionRequest: Promise<unknown> | undefined;
+
 export const nativePush: PushClient = {
   async getDevice(channelName) {
     if (Platform.OS === 'android') {
@@ -36,8 +39,7 @@ export const nativePush: PushClient = {
         importance: Notifications.AndroidImportance.HIGH,
       });
     }
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
+    await (permissionRequest ??= Notifications.requestPermissionsAsync());
     // The token is registered after a denial too, since that takes it from the phone's last user.
     const token = await Notifications.getDevicePushTokenAsync();
     return deviceSchema.parse({ pushToken: token.data as unknown, platform: token.type });
