@@ -1,0 +1,3 @@
+import { exitWithMessage, startDevServer } from './dev-server';
+
+await startDevServer().catch(exitWithMessage);
