@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from '@plotside/dev/testing/browser';
+
+export default defineConfig({
+  globalSetup: './support/global-setup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { launchOptions, actionTimeout: 20_000 },
+  projects: [
+    { name: 'app', testIgnore: 'model/**' },
+    // Needs the downloaded encoder and a directory of sample photos.
+    { name: 'model', testDir: 'model' },
+  ],
+});
