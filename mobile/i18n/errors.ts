@@ -1,8 +1,14 @@
+import { isPlainObject } from '@reduxjs/toolkit';
 import { t } from 'i18next';
-import { toClientError } from '@/services/api-errors';
+import { toClientError, type ClientError } from '@/services/api-errors';
+import englishMessages from './en/errors.json';
 
-/** Returns the user's message for anything that an action throws, or for `{ code }`. */
+function isClientError(error: unknown): error is ClientError {
+  return isPlainObject(error) && 'code' in error && String(error.code) in englishMessages;
+}
+
+/** Returns the user's message for a `ClientError`, or for anything else that an action throws. */
 export function translateError(error: unknown): string {
-  const { code, retryAfterSeconds = 60 } = toClientError(error);
+  const { code, retryAfterSeconds = 60 } = isClientError(error) ? error : toClientError(error);
   return t(code, { ns: 'errors', minutes: Math.ceil(retryAfterSeconds / 60) });
 }
