@@ -13,6 +13,26 @@ const environment = z
   })
   .parse(process.env);
 
+/** Declared by ShortcutBadger, a dependency of expo-notifications. The app sets no icon badge. */
+const LAUNCHER_BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const config: ExpoConfig = {
   name: 'Plotside',
   slug: 'plotside',
@@ -46,6 +66,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      ...LAUNCHER_BADGE_PERMISSIONS,
     ],
   },
   plugins: [
@@ -76,7 +97,7 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: environment.GOOGLE_MAPS_API_KEY }],
   ],
   extra: {
-    apiUrl: environment.API_URL.replace(/\/+$/, ''),
+    apiUrl: environment.API_URL,
     hasAndroidMapKey: Boolean(environment.GOOGLE_MAPS_API_KEY),
     hasAndroidPushCredentials: Boolean(environment.GOOGLE_SERVICES_FILE),
   },
