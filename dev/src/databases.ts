@@ -55,6 +55,12 @@ export async function createTemporaryDatabase(): Promise<string> {
   return databaseUrl;
 }
 
+/** Creates the database at `targetUrl` as a copy of one that has no open connection. */
+export async function copyDatabase(sourceUrl: string, targetUrl: string): Promise<void> {
+  const [source, target] = [sourceUrl, targetUrl].map(getDatabaseName).map(pg.escapeIdentifier);
+  await queryMaintenanceDatabase(targetUrl, `create database ${target} template ${source}`);
+}
+
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   await queryMaintenanceDatabase(databaseUrl, `drop database ${name} with (force)`);

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { LocalError } from '@/services/api-errors';
+import type { Cancellation } from '@/services/cancellation';
 
 export type SqlValue = string | number | null;
 
@@ -20,17 +21,18 @@ export class Database {
   constructor(
     private readonly connection: SqliteConnection,
     private readonly mutex = new Mutex(),
-    private readonly signal?: AbortSignal,
+    private readonly cancellation?: Cancellation,
   ) {}
 
-  /** Returns a handle that refuses every read and write once `signal` is aborted. */
-  bindToSignal(signal: AbortSignal): Database {
-    return new Database(this.connection, this.mutex, signal);
+  /** Returns a handle that refuses every read and write once `cancellation` is requested. */
+  bindToCancellation(cancellation: Cancellation): Database {
+    return new Database(this.connection, this.mutex, cancellation);
   }
 
   read<Result>(task: (sql: SqliteConnection) => Promise<Result>): Promise<Result> {
     return this.mutex.runExclusive(() => {
-      if (this.signal?.aborted) throw new LocalError('cancelled', 'The database handle is closed');
+      if (this.cancellation?.isRequested)
+        throw new LocalError('cancelled', 'The database handle is closed');
       return task(this.connection);
     });
   }

@@ -10,6 +10,7 @@ import {
 import axios, { type AxiosResponse } from 'axios';
 import { createApiError, getErrorCode, LocalError } from './api-errors';
 import { runWithStallTimeout } from './api-timeout';
+import type { Cancellation } from './cancellation';
 import type { DownloadOptions } from './platform-services';
 
 export interface ApiClientOptions {
@@ -17,7 +18,7 @@ export interface ApiClientOptions {
   /** The longest time without progress. */
   timeoutMs: number;
   /** Cancels every request. */
-  signal: AbortSignal;
+  cancellation: Cancellation;
   token?: string;
   onUnauthorized?: () => void;
   /** Receives each response's `Date` header and the time that its request took. */
@@ -25,7 +26,7 @@ export interface ApiClientOptions {
 }
 
 export interface UploadOptions {
-  signal: AbortSignal;
+  cancellation: Cancellation;
   /** Receives the fraction of the body that the operating system has accepted. */
   onProgress: (fraction: number) => void;
   /** Extends the timeout after the last progress event, while the socket's buffer drains. */
@@ -109,7 +110,7 @@ export class ApiClient {
     const { baseUrl, timeoutMs } = this.options;
     const url =
       baseUrl + formatPath('downloadMedia', { key }) + (isThumbnail ? '?variant=thumbnail' : '');
-    return runWithStallTimeout(timeoutMs, [this.options.signal], (signal, restartTimer) =>
+    return runWithStallTimeout(timeoutMs, [this.options.cancellation], (signal, restartTimer) =>
       saveFile(url, { headers: this.headers, signal, onProgress: () => restartTimer() }).catch(
         (error: unknown) => {
           if (getErrorCode(error) === 'deviceStorageFull') throw error;
@@ -122,8 +123,8 @@ export class ApiClient {
   private async sendRequest(name: RouteName, request: RequestOptions) {
     const { params, query, body, etag, upload, timeoutMs = this.options.timeoutMs } = request;
     const startTime = performance.now();
-    const signals = [this.options.signal, upload?.signal];
-    const response = await runWithStallTimeout(timeoutMs, signals, (signal, restartTimer) =>
+    const cancellations = [this.options.cancellation, upload?.cancellation];
+    const response = await runWithStallTimeout(timeoutMs, cancellations, (signal, restartTimer) =>
       axios
         .request<unknown>({
           method: apiRoutes[name].method,

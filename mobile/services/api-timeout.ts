@@ -1,18 +1,19 @@
 import { LocalError } from './api-errors';
+import type { Cancellation } from './cancellation';
 
 /**
  * Runs `transfer`, and aborts it when `timeoutMs` passes without a call to `restartTimer` or when
- * one of `signals` is aborted. A slow transfer that makes progress never times out.
+ * one of `cancellations` is requested. A slow transfer that makes progress never times out.
  */
 export function runWithStallTimeout<Result>(
   timeoutMs: number,
-  signals: readonly (AbortSignal | undefined)[],
+  cancellations: readonly (Cancellation | undefined)[],
   transfer: (signal: AbortSignal, restartTimer: (extraMs?: number) => void) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isSettled = false;
-  let cancelTransfer: () => void;
+  let listenerRemovers: (() => void)[] = [];
 
   return new Promise<Result>((resolve, reject) => {
     const abortTransfer = (error: LocalError) => {
@@ -21,20 +22,24 @@ export function runWithStallTimeout<Result>(
     };
     const restartTimer = (extraMs = 0) => {
       if (isSettled) return;
+      const delayMs = timeoutMs + extraMs;
       clearTimeout(timer);
       timer = setTimeout(
-        () => abortTransfer(new LocalError('timeout', `No progress for ${timeoutMs + extraMs} ms`)),
-        timeoutMs + extraMs,
+        () => abortTransfer(new LocalError('timeout', `No progress for ${delayMs} ms`)),
+        delayMs,
       );
     };
-    cancelTransfer = () => abortTransfer(new LocalError('cancelled', 'The request was cancelled'));
-    if (signals.some((signal) => signal?.aborted)) return cancelTransfer();
-    for (const signal of signals) signal?.addEventListener('abort', cancelTransfer);
+    const cancelTransfer = () =>
+      abortTransfer(new LocalError('cancelled', 'The request was cancelled'));
+    if (cancellations.some((cancellation) => cancellation?.isRequested)) return cancelTransfer();
+    listenerRemovers = cancellations.flatMap(
+      (cancellation) => cancellation?.addListener(cancelTransfer) ?? [],
+    );
     restartTimer();
     transfer(controller.signal, restartTimer).then(resolve, reject);
   }).finally(() => {
     isSettled = true;
     clearTimeout(timer);
-    for (const signal of signals) signal?.removeEventListener('abort', cancelTransfer);
+    for (const removeListener of listenerRemovers) removeListener();
   });
 }

@@ -3,6 +3,7 @@ import { Database, type SqliteConnection } from '@/database/connection';
 import { migrateDatabase } from '@/database/migrations';
 import { ApiClient } from '@/services/api-client';
 import { getErrorCode } from '@/services/api-errors';
+import { Cancellation } from '@/services/cancellation';
 import { recordServerTime } from '@/sync/clock';
 import { DEFAULT_SYNC_OPTIONS, type ClientContext, type SyncOptions } from '@/sync/context';
 import { observeState, waitForState } from '@/sync/scheduling/state-observers';
@@ -87,8 +88,7 @@ export async function createClient(dependencies: ClientDependencies): Promise<Cl
   } = dependencies;
   const apiUrl = dependencies.apiUrl.replace(/\/+$/, '');
   const options = { ...DEFAULT_SYNC_OPTIONS, ...dependencies.options };
-  const controller = new AbortController();
-  const { signal } = controller;
+  const cancellation = new Cancellation();
   const database = new Database(dependencies.sqlite);
   await migrateDatabase(database);
 
@@ -97,13 +97,13 @@ export async function createClient(dependencies: ClientDependencies): Promise<Cl
     api: new ApiClient({
       baseUrl: apiUrl,
       timeoutMs: options.requestTimeoutMs,
-      signal,
+      cancellation,
       onServerTime: (serverTimeMs, elapsedMs) => recordServerTime(context, serverTimeMs, elapsedMs),
     }),
-    database: database.bindToSignal(signal),
+    database: database.bindToCancellation(cancellation),
     platform,
     options,
-    signal,
+    cancellation,
     dispatch: (action) => void store.dispatch(action),
     getState: () => store.getState(),
     subscribe: (listener) => store.subscribe(listener),
@@ -142,7 +142,7 @@ export async function createClient(dependencies: ClientDependencies): Promise<Cl
       );
     },
     stop() {
-      controller.abort();
+      cancellation.cancel();
       return database.read(() => Promise.resolve());
     },
   };

@@ -84,10 +84,10 @@ export const signOut = createClientThunk('session/signOut', (_: void, _context, 
 /** Needs a connection. */
 export const deleteAccount = createClientThunk(
   'session/deleteAccount',
-  async (_: void, { signal }, sessions) => {
+  async (_: void, { cancellation }, sessions) => {
     // The deletion revokes the token, which may end the session before the response arrives.
     await sessions.runWithEngine(({ context }) =>
-      context.api.extendOptions({ signal }).callRoute('deleteAccount'),
+      context.api.extendOptions({ cancellation }).callRoute('deleteAccount'),
     );
     await sessions.signOut();
   },

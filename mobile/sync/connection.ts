@@ -23,7 +23,7 @@ export class Connection {
     token: string,
     onUnauthorized: () => void,
   ) {
-    const { apiUrl, options, dispatch, signal } = context;
+    const { apiUrl, options, dispatch, cancellation } = context;
     this.backoff = new BackoffTimer(options.reconnectBackoff);
     this.socket = createChatSocket(apiUrl, token, options.connectTimeoutMs)
       .on('connect', () => {
@@ -35,7 +35,7 @@ export class Connection {
       .on('connect_error', (error) =>
         isTokenRefusal(error) ? onUnauthorized() : this.abandonHandshake(),
       );
-    signal.addEventListener('abort', () => this.closeSocket());
+    cancellation.addListener(() => this.closeSocket());
     observeState(
       context,
       (state) => state.connection.hasNetwork,
@@ -60,8 +60,8 @@ export class Connection {
   }
 
   private openSocket(): void {
-    const { getState, options, signal } = this.context;
-    if (signal.aborted || !getState().connection.hasNetwork) return;
+    const { getState, options, cancellation } = this.context;
+    if (cancellation.isRequested || !getState().connection.hasNetwork) return;
     if (this.socket.connected || this.handshakeTimer !== undefined) return;
     this.handshakeTimer = setTimeout(() => this.abandonHandshake(), options.connectTimeoutMs);
     this.socket.connect();

@@ -2,7 +2,8 @@ import { limits } from '@plotside/contract';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { Database } from '@/database/connection';
 import type { ApiClient } from '@/services/api-client';
-import type { PlatformServices } from '@/services/platform-services';
+import type { Cancellation } from '@/services/cancellation';
+import type { PlatformServices, PushClient } from '@/services/platform-services';
 import type { RootState } from '@/store/root-reducer';
 
 export const DEFAULT_SYNC_OPTIONS = {
@@ -28,10 +29,12 @@ export interface ClientContext {
   apiUrl: string;
   api: ApiClient;
   database: Database;
-  platform: Pick<PlatformServices, 'secureStore' | 'files' | 'push' | 'backgroundTask'>;
+  platform: Pick<PlatformServices, 'secureStore' | 'files' | 'backgroundTask'> & {
+    push: Pick<PushClient, 'dismissNotifications'>;
+  };
   options: SyncOptions;
-  /** Aborted when the client stops. `api` and `database` then refuse every call. */
-  signal: AbortSignal;
+  /** Requested when the client stops. `api` and `database` then refuse every call. */
+  cancellation: Cancellation;
   dispatch: (action: UnknownAction) => void;
   getState: () => RootState;
   subscribe: (listener: () => void) => () => void;
@@ -43,7 +46,7 @@ export interface ClientContext {
   reportError: (error: unknown) => void;
 }
 
-/** The context of one sign-in. `signal` is aborted at sign-out, so a late response writes nothing. */
+/** The context of one sign-in. It is cancelled at sign-out, so a late response writes nothing. */
 export interface SessionContext extends ClientContext {
   userId: string;
 }

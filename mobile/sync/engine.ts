@@ -1,4 +1,5 @@
 import type { Device, Session } from '@plotside/contract';
+import { Cancellation } from '@/services/cancellation';
 import { Connection } from './connection';
 import type { ClientContext, SessionContext } from './context';
 import { DraftPhotoChecker } from './media/draft-photo-checker';
@@ -24,19 +25,18 @@ export class SyncEngine {
   readonly mediaCache: MediaCache;
   /** Sends the push registration and refreshes the profile. */
   readonly accountJob: RetryingJob;
-  private readonly controller = new AbortController();
   private readonly connection: Connection;
   private readonly reconciler: Reconciler;
   private unregisteredDevice: Device | null = null;
 
   constructor(clientContext: ClientContext, { token, user }: Session, onUnauthorized: () => void) {
-    const { signal } = this.controller;
+    const cancellation = new Cancellation();
     const context: SessionContext = {
       ...clientContext,
       userId: user.id,
-      signal,
-      api: clientContext.api.extendOptions({ token, signal, onUnauthorized }),
-      database: clientContext.database.bindToSignal(signal),
+      cancellation,
+      api: clientContext.api.extendOptions({ token, cancellation, onUnauthorized }),
+      database: clientContext.database.bindToCancellation(cancellation),
     };
     this.context = context;
     this.connection = new Connection(context, token, onUnauthorized);
@@ -88,7 +88,7 @@ export class SyncEngine {
   }
 
   stop(): void {
-    this.controller.abort();
+    this.context.cancellation.cancel();
   }
 
   private async syncAccount(): Promise<void> {

@@ -52,10 +52,7 @@ async function deleteMessagesBefore(
 /** Evicts the files of messages whose media was removed with the sender's account. */
 async function evictRemovedMedia(context: SessionContext, sql: Transaction, messages: Message[]) {
   const ids = messages
-    .filter(
-      ({ kind, mediaKeys, isRedacted }) =>
-        isRedacted || ((kind === 'photo' || kind === 'voice') && mediaKeys.length === 0),
-    )
+    .filter(({ senderName, mediaKeys }) => senderName === null && mediaKeys.length === 0)
     .map(({ id }) => id);
   if (ids.length === 0) return;
   await evictMediaFiles(context, sql, await listMediaFilesOf(sql, 'message_id', ids));

@@ -22,7 +22,7 @@ export class DraftPhotoChecker {
     private readonly uploader: Uploader,
   ) {
     this.backoff = new BackoffTimer(context.options.retryBackoff);
-    context.signal.addEventListener('abort', () => this.backoff.reset());
+    context.cancellation.addListener(() => this.backoff.reset());
     observeState(
       context,
       (state) => state.attachments.byId,
@@ -45,7 +45,7 @@ export class DraftPhotoChecker {
         .finally(() => this.runningIds.delete(id))
         .catch((error: unknown) => {
           this.context.reportError(error);
-          if (this.context.signal.aborted || this.backoff.isPending) return;
+          if (this.context.cancellation.isRequested || this.backoff.isPending) return;
           this.backoff.scheduleRetry(() => this.startChecks());
         });
     }

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { Attachment } from '@/database/attachments';
 import { getErrorCode, LocalError } from '@/services/api-errors';
+import { Cancellation } from '@/services/cancellation';
 import { uploadProgressed } from '@/store/slices/attachments';
 import type { SessionContext } from '../context';
 import { observeState } from '../scheduling/state-observers';
@@ -8,7 +9,7 @@ import { updateAttachments } from './attachments';
 
 interface RunningUpload {
   mediaKey: Promise<string>;
-  controller: AbortController;
+  cancellation: Cancellation;
 }
 
 /** Uploads each attachment once, whether its draft or its outbox entry asks first. */
@@ -38,18 +39,19 @@ export class Uploader {
     if (attachment.mediaKey) return attachment.mediaKey;
     let upload = this.runningUploads.get(id);
     if (!upload) {
-      const controller = new AbortController();
-      const mediaKey = this.transferFile(attachment, controller.signal).finally(() =>
+      const cancellation = new Cancellation();
+      const mediaKey = this.transferFile(attachment, cancellation).finally(() =>
         this.runningUploads.delete(id),
       );
-      upload = { mediaKey, controller };
+      upload = { mediaKey, cancellation };
       this.runningUploads.set(id, upload);
     }
     return upload.mediaKey;
   }
 
   private cancelUploads(isCancelled: (id: string) => boolean): void {
-    for (const [id, { controller }] of this.runningUploads) if (isCancelled(id)) controller.abort();
+    for (const [id, { cancellation }] of this.runningUploads)
+      if (isCancelled(id)) cancellation.cancel();
   }
 
   /** Grows with each timeout, so that an upload finishes on a link of any speed. */
@@ -58,7 +60,7 @@ export class Uploader {
     return Math.round(1000 * drainSec * (1 + this.consecutiveTimeoutCount));
   }
 
-  private async transferFile(attachment: Attachment, signal: AbortSignal): Promise<string> {
+  private async transferFile(attachment: Attachment, cancellation: Cancellation): Promise<string> {
     const { api, platform, dispatch } = this.context;
     const { id, storedName, fileName, mimeType } = attachment;
     const releaseUplink = await this.uplink.acquire();
@@ -68,7 +70,7 @@ export class Uploader {
       }
       const form = await platform.files.createUploadForm(storedName, { fileName, mimeType });
       const mediaKey = await api.uploadMedia(form, {
-        signal,
+        cancellation,
         drainTimeoutMs: this.getDrainTimeout(attachment),
         onProgress(fraction) {
           dispatch(uploadProgressed({ id, fraction }));

@@ -36,7 +36,7 @@ export class OutboxProcessor {
     private readonly connection: Connection,
     private readonly uploader: Uploader,
   ) {
-    context.signal.addEventListener('abort', () => this.resetBackoffs());
+    context.cancellation.addListener(() => this.resetBackoffs());
     observeState(
       context,
       (state) => state.outbox,
@@ -56,7 +56,7 @@ export class OutboxProcessor {
 
   private startAttempts(): void {
     const { outbox, connection } = this.context.getState();
-    if (!connection.isReconciled || this.context.signal.aborted) return;
+    if (!connection.isReconciled || this.context.cancellation.isRequested) return;
     for (const plotEntries of Object.values(outbox)) {
       const entry = findNextEntry(plotEntries);
       if (!entry || this.sendingPlotIds.has(entry.plotId)) continue;
@@ -65,7 +65,7 @@ export class OutboxProcessor {
   }
 
   private async runAttempt(entry: OutboxEntry): Promise<void> {
-    const { dispatch, options, signal, reportError } = this.context;
+    const { dispatch, options, cancellation, reportError } = this.context;
     const retry = this.retriesByEntry.get(entry.id) ?? {
       backoff: new BackoffTimer(options.retryBackoff),
       failureCount: 0,
@@ -78,7 +78,7 @@ export class OutboxProcessor {
       this.retriesByEntry.delete(entry.id);
     } catch (error) {
       reportError(error);
-      if (signal.aborted) return;
+      if (cancellation.isRequested) return;
       retry.backoff.scheduleRetry(() => this.startAttempts(), getRequestedDelayMs(error));
     }
     dispatch(attemptEnded(entry));

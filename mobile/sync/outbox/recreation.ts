@@ -42,9 +42,14 @@ export async function recreateEntry(
 ): Promise<OutboxEntry | null> {
   const { clientId, plotId, kind, text, durationSec, replyToMessageId, event, recommendation } =
     message;
-  if (!clientId) return null;
   const composedAt = message.composedAt ?? message.createdAt;
-  const entry = { id: clientId, plotId, composedAt, status: 'queued', failureCode: null } as const;
+  const entry = {
+    id: clientId ?? message.id,
+    plotId,
+    composedAt,
+    status: 'queued',
+    failureCode: null,
+  } as const;
 
   if (kind === 'text' || kind === 'photo' || kind === 'voice') {
     const media = (await recreateAttachments(context, sql, message)).map(toUnsentMedia);
@@ -53,21 +58,25 @@ export async function recreateEntry(
     return { ...entry, type: 'sendMessage', content };
   }
   if (event?.type === 'treatmentCompleted') return { ...entry, type: 'completeTreatment', event };
-  if (event?.type === 'recommendationWithdrawn')
-    return { ...entry, type: 'withdrawRecommendation', event };
-  if (!recommendation) return null;
+  if (event?.type === 'recommendationWithdrawn') {
+    // The withdrawal of a correction may have no reason, which one by itself requires.
+    return {
+      ...entry,
+      type: 'withdrawRecommendation',
+      event: { ...event, reason: event.reason ?? '–', isCorrection: false },
+    };
+  }
+  if (!recommendation || recommendation.withdrawnAt) return null;
 
   // A new copy would show applied items as planned, so the advisor decides whether to post it.
-  const { diagnosis, treatedAreaHa, replacedRecommendationId } = recommendation;
+  const { diagnosis, treatedAreaHa } = recommendation;
   const items = recommendation.items.map((item) => treatmentItemInputSchema.parse(item));
-  const input = { diagnosis, items, treatedAreaHa, replacedRecommendationId };
-  return recommendation.withdrawnAt
-    ? null
-    : {
-        ...entry,
-        type: 'postRecommendation',
-        input,
-        status: 'failed',
-        failureCode: 'lostInRestore',
-      };
+  const input = { diagnosis, items, treatedAreaHa };
+  return {
+    ...entry,
+    type: 'postRecommendation',
+    input,
+    status: 'failed',
+    failureCode: 'lostInRestore',
+  };
 }

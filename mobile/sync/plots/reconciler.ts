@@ -46,13 +46,13 @@ export class Reconciler {
   }
 
   refreshPlotList(): Promise<void> {
-    const { dispatch, signal } = this.context;
+    const { dispatch, cancellation } = this.context;
     return this.mutex.runExclusive(async () => {
       const connectionId = this.socket.id;
       try {
         await fetchPlotList(this.context);
       } catch (error) {
-        if (!signal.aborted) dispatch(plotListFailed(toClientError(error)));
+        if (!cancellation.isRequested) dispatch(plotListFailed(toClientError(error)));
         throw error;
       }
       dispatch(

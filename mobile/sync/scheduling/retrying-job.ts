@@ -12,7 +12,7 @@ export class RetryingJob {
     private readonly task: () => Promise<unknown>,
   ) {
     this.backoff = new BackoffTimer(context.options.retryBackoff);
-    context.signal.addEventListener('abort', () => this.backoff.reset());
+    context.cancellation.addListener(() => this.backoff.reset());
   }
 
   /** Runs the task now, or once more after the current run. */
@@ -25,14 +25,14 @@ export class RetryingJob {
     this.isRequested = true;
     if (this.isRunning) return;
     this.isRunning = true;
-    const { signal, reportError } = this.context;
-    while (this.isRequested && !signal.aborted) {
+    const { cancellation, reportError } = this.context;
+    while (this.isRequested && !cancellation.isRequested) {
       this.isRequested = false;
       try {
         await this.task();
       } catch (error) {
         reportError(error);
-        if (!signal.aborted) this.backoff.scheduleRetry(() => void this.runTask());
+        if (!cancellation.isRequested) this.backoff.scheduleRetry(() => void this.runTask());
       }
     }
     this.isRunning = false;

@@ -1,7 +1,7 @@
 import type { RootState } from '@/store/root-reducer';
 import type { ClientContext } from '../context';
 
-/** Calls `listener` whenever the selected value changes, until `context.signal` is aborted. */
+/** Calls `listener` whenever the selected value changes, until `context` is cancelled. */
 export function observeState<Value>(
   context: ClientContext,
   selectValue: (state: RootState) => Value,
@@ -14,12 +14,12 @@ export function observeState<Value>(
     previousValue = value;
     listener(value);
   });
-  context.signal.addEventListener('abort', unsubscribe);
+  context.cancellation.addListener(unsubscribe);
 }
 
-/** Resolves to `true` once `predicate` holds, or to `false` after `timeoutMs` or an abort. */
+/** Resolves to `true` once `predicate` holds, or to `false` after `timeoutMs` or a cancellation. */
 export function waitForState(
-  { getState, subscribe, signal }: ClientContext,
+  { getState, subscribe, cancellation }: ClientContext,
   predicate: (state: RootState) => boolean,
   timeoutMs: number,
 ): Promise<boolean> {
@@ -27,15 +27,15 @@ export function waitForState(
     const finishWait = () => {
       clearTimeout(timer);
       unsubscribe();
-      signal.removeEventListener('abort', finishWait);
+      removeListener();
       resolve(predicate(getState()));
     };
     const checkState = () => {
-      if (signal.aborted || predicate(getState())) finishWait();
+      if (cancellation.isRequested || predicate(getState())) finishWait();
     };
     const timer = setTimeout(finishWait, timeoutMs);
     const unsubscribe = subscribe(checkState);
-    signal.addEventListener('abort', finishWait);
+    const removeListener = cancellation.addListener(finishWait);
     checkState();
   });
 }

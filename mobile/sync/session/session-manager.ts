@@ -17,7 +17,7 @@ export class SessionManager {
 
   constructor(private readonly context: ClientContext) {
     this.tokens = new TokenStore(context);
-    context.signal.addEventListener('abort', () => this.stopEngine());
+    context.cancellation.addListener(() => this.stopEngine());
   }
 
   /** Calls `task` with the session's engine: synchronously, unless a sign-in is still being stored. */
@@ -58,6 +58,8 @@ export class SessionManager {
   signOut(outboxOwnerId: string | null = null): Promise<void> {
     this.stopEngine();
     return this.mutex.runExclusive(async () => {
+      // A sign-in that was being stored has started another engine meanwhile.
+      this.stopEngine();
       const { platform, reportError } = this.context;
       // In this order a full device has room for the retired token, and an app kill in between
       // leaves a token without a user, which the next start retires.
@@ -75,7 +77,7 @@ export class SessionManager {
   }
 
   private startEngine(session: Session): void {
-    if (this.context.signal.aborted) return;
+    if (this.context.cancellation.isRequested) return;
     const engine = new SyncEngine(this.context, session, () => {
       if (this.engine === engine) this.signOut(session.user.id).catch(this.context.reportError);
     });
