@@ -31,7 +31,11 @@ export async function deliverCode(
   const { channel } = message.contact;
   const { name, subject, windowSec } = SMS_QUOTA;
   if (channel === 'sms') {
-    await consumeQuota(database, name, { maximum: settings.smsDailyLimit, windowSec }, subject);
+    const limit = { maximum: settings.smsDailyLimit, windowSec };
+    await consumeQuota(database, name, limit, subject).catch((error: unknown) => {
+      if (error instanceof ApiError) logger.warn('An SMS was refused by SMS_DAILY_LIMIT');
+      throw error;
+    });
   }
   try {
     await pTimeout(otpSender.sendCode(message), { milliseconds: DELIVERY_TIMEOUT_MS });

@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { ApiError } from '@plotside/contract';
 import fastify, {
   type FastifyBaseLogger,
@@ -13,6 +12,9 @@ import { toApiError } from './errors';
 
 const JSON_BODY_LIMIT_BYTES = 256 * 1024;
 const PREFLIGHT_CACHE_SEC = 7200;
+
+/** The server sends no HTML, and further headers would slow every request on a weak link. */
+const DEFAULT_HEADERS = { 'x-content-type-options': 'nosniff', 'cache-control': 'no-store' };
 
 function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const apiError = toApiError(error, request.log);
@@ -31,7 +33,6 @@ export async function createHttpServer({
     bodyLimit: JSON_BODY_LIMIT_BYTES,
     frameworkErrors: sendError,
   });
-  await http.register(helmet);
   await http.register(cors, {
     origin: settings.allowedOrigins,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
@@ -39,11 +40,17 @@ export async function createHttpServer({
     maxAge: PREFLIGHT_CACHE_SEC,
   });
   await http.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  http.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
+  http.addHook('onRequest', ({ raw: { headers } }, reply, done) => {
+    reply.headers(DEFAULT_HEADERS);
     // Many HTTP clients declare a content type on a request without a body, which Fastify refuses.
     if (!headers['transfer-encoding'] && !Number(headers['content-length'])) {
       delete headers['content-type'];
     }
+    done();
+  });
+  http.addHook('preClose', (done) => {
+    // A connection that is busy now would otherwise delay the close by a whole keep-alive period.
+    http.server.keepAliveTimeout = 1;
     done();
   });
   http.setErrorHandler(sendError);

@@ -1,10 +1,12 @@
+import { sendConditionalJson } from '../http/conditional-response';
 import type { RouteHandlers } from '../http/route-handlers';
 import { deleteAccount } from './deletion';
 import { assignFarmer, listMembers, removeTechnician } from './members';
 import { getProfile, updateProfile } from './profile';
 
 export const userHandlers = {
-  getProfile: ({ database }, { actor }) => getProfile(database, actor.id),
+  getProfile: async ({ database }, { actor, reply }) =>
+    sendConditionalJson(reply, await getProfile(database, actor.id)),
   updateProfile: (context, { actor, body }) => updateProfile(context, actor.id, body),
   deleteAccount: (context, { actor }) => deleteAccount(context, actor.id),
   listMembers: async ({ database }, { actor }) => ({ members: await listMembers(database, actor) }),

@@ -97,7 +97,7 @@ export async function dumpTables(server) {
   const tables = await runSql(
     server,
     `select schemaname || '.' || tablename as name from pg_tables
-    where schemaname not in ('pg_catalog', 'information_schema')`,
+    where schemaname not in ('pg_catalog', 'information_schema') order by 1`,
   );
   const rowsByTable = {};
   for (const { name } of tables) {
