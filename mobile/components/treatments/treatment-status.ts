@@ -1,0 +1,92 @@
+import { normalizeSearchText, type TreatmentItem } from '@plotside/contract';
+import { countDaysBetween, toLocalDate } from '@/i18n/dates';
+import type { Treatment } from '@/store/recommendations';
+
+export type TimingWindow = Partial<Pick<TreatmentItem, 'timingStart' | 'timingEnd'>>;
+export type TimingStatus = 'planned' | 'due' | 'overdue';
+export type TreatmentStatus =
+  TimingStatus | 'completed' | 'withdrawn' | 'completedWithdrawn' | 'unsent';
+
+/** The number of days for which the strip repeats a withdrawal. */
+const WITHDRAWAL_WARNING_DAYS = 7;
+/** Sorts after every calendar date. */
+const NO_DATE = '9999';
+
+/** Both ends of the window are inclusive. An item without dates is never due or overdue. */
+export function getTimingStatus(
+  { timingStart, timingEnd }: TimingWindow,
+  today: string,
+): TimingStatus {
+  if (timingEnd && today > timingEnd) return 'overdue';
+  if (timingStart) return today < timingStart ? 'planned' : 'due';
+  return timingEnd ? 'due' : 'planned';
+}
+
+export function getTreatmentStatus(
+  { item, recommendation, message }: Treatment,
+  today: string,
+): TreatmentStatus {
+  if (message.localStatus !== 'sent') return 'unsent';
+  const isCompleted = item.status === 'completed';
+  if (recommendation.withdrawnAt) return isCompleted ? 'completedWithdrawn' : 'withdrawn';
+  return isCompleted ? 'completed' : getTimingStatus(item, today);
+}
+
+/** Whether the farmer has the treatment and is still expected to apply it. */
+export function isTreatmentOpen({ item, recommendation, message }: Treatment): boolean {
+  return message.localStatus === 'sent' && item.status === 'planned' && !recommendation.withdrawnAt;
+}
+
+export function isBeforeWindow({ timingStart }: TimingWindow, date: string): boolean {
+  return !!timingStart && date < timingStart;
+}
+
+function getSortKey(item: TimingWindow, today: string): string {
+  if (getTimingStatus(item, today) !== 'planned') return `0${item.timingEnd ?? NO_DATE}`;
+  return item.timingStart ? `2${item.timingStart}` : '1';
+}
+
+/**
+ * Lists the open treatments, next first: due ones by end date, undated ones, then upcoming ones by
+ * start date. An overdue one leads until a recommendation is written after its window has ended,
+ * so that an item abandoned last season does not hide the current plan.
+ */
+export function listOpenTreatments(treatments: readonly Treatment[], today: string): Treatment[] {
+  const openTreatments = treatments.filter(isTreatmentOpen);
+  const latest = openTreatments.at(-1);
+  if (!latest) return [];
+  const latestPlanDate = toLocalDate(latest.recommendation.createdAt);
+  const isSuperseded = ({ item }: Treatment) => getTimingStatus(item, latestPlanDate) === 'overdue';
+  return [
+    ...openTreatments
+      .filter((treatment) => !isSuperseded(treatment))
+      .sort((first, second) =>
+        getSortKey(first.item, today).localeCompare(getSortKey(second.item, today)),
+      ),
+    ...openTreatments.filter(isSuperseded).reverse(),
+  ];
+}
+
+/**
+ * Lists the recently withdrawn items that were not applied. A product that is open or was
+ * recommended again is left out. `treatments` is in feed order.
+ */
+export function listRecentWithdrawals(
+  treatments: readonly Treatment[],
+  today: string,
+): Treatment[] {
+  return treatments.filter(({ item, recommendation: { withdrawnAt } }, index) => {
+    if (!withdrawnAt || item.status === 'completed') return false;
+    if (countDaysBetween(toLocalDate(withdrawnAt), today) >= WITHDRAWAL_WARNING_DAYS) return false;
+    return !treatments.some(
+      (other, otherIndex) =>
+        !other.recommendation.withdrawnAt &&
+        (otherIndex > index || isTreatmentOpen(other)) &&
+        normalizeSearchText(other.item.product) === normalizeSearchText(item.product),
+    );
+  });
+}
+
+export function listAppliedProducts(items: readonly TreatmentItem[]): string[] {
+  return items.filter(({ status }) => status === 'completed').map(({ product }) => product);
+}
