@@ -1,19 +1,43 @@
 import type { ComponentType } from 'react';
+import { LanguageScreen } from '@/components/auth/LanguageScreen';
+import { ProfileSetupScreen } from '@/components/auth/ProfileSetupScreen';
+import { SignInScreen } from '@/components/auth/SignInScreen';
+import { VerifyCodeScreen } from '@/components/auth/VerifyCodeScreen';
+import { FeedScreen } from '@/components/feed/FeedScreen';
+import { InboxScreen } from '@/components/inbox/InboxScreen';
+import { InviteScreen } from '@/components/invites/InviteScreen';
+import { PhotoReviewScreen } from '@/components/photos/PhotoReviewScreen';
+import { PhotoViewerScreen } from '@/components/photos/PhotoViewerScreen';
+import { PlotsScreen } from '@/components/plots/PlotsScreen';
 import type { ScreenName, ScreenProps } from './routes';
 
 type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
 
-const signedInScreens = {} satisfies Screens;
+const signedInScreens = {
+  Feed: FeedScreen,
+  PhotoReview: PhotoReviewScreen,
+  PhotoViewer: PhotoViewerScreen,
+  Invite: InviteScreen,
+} satisfies Screens;
 
 const advisorScreens = {
+  Inbox: InboxScreen,
   ...signedInScreens,
 } satisfies Screens;
 
 /** The screens that exist in each state of the session. The first of each group is its home. */
 export const screenGroups = {
-  signedOut: {},
-  profileSetup: {},
-  farmer: { ...signedInScreens },
+  signedOut: {
+    SignIn: SignInScreen,
+    Language: LanguageScreen,
+    VerifyCode: VerifyCodeScreen,
+    Invite: InviteScreen,
+  },
+  profileSetup: { ProfileSetup: ProfileSetupScreen, Invite: InviteScreen },
+  farmer: {
+    Plots: PlotsScreen,
+    ...signedInScreens,
+  },
   technician: advisorScreens,
   admin: { ...advisorScreens },
 } satisfies Record<string, Screens>;

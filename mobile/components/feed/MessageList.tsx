@@ -1,0 +1,107 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch } from '@/hooks/useStore';
+import { loadNewerMessages, loadOlderMessages, type Feed } from '@/store/feed';
+import type { PlotSummary } from '@/store/plots';
+import { DayDivider, SeasonDivider, UnreadDivider } from './Dividers';
+import type { FeedRow } from './feed-rows';
+import { MessageRow } from './MessageRow';
+import { useAutoScroll } from './useAutoScroll';
+import { useReadMarking } from './useReadMarking';
+import type { ScrollTarget } from './useScrollTarget';
+
+/** The next page is read while this many screens of messages remain. */
+const PAGING_THRESHOLD = 1;
+const CONTENT_POSITION = { startRenderingFromBottom: true };
+
+interface MessageListProps {
+  plot: PlotSummary;
+  feed: Feed;
+  rows: FeedRow[];
+  target: ScrollTarget;
+  /** Whether the reader can see the list. */
+  isActive: boolean;
+  onAtEndChange: (isAtEnd: boolean) => void;
+}
+
+const getRowKey = (row: FeedRow) => row.key;
+const getRowType = (row: FeedRow) => (row.type === 'message' ? row.message.kind : row.type);
+
+function renderRow({ item: row }: ListRenderItemInfo<FeedRow>) {
+  switch (row.type) {
+    case 'season':
+      return <SeasonDivider season={row.season} />;
+    case 'day':
+      return <DayDivider date={row.date} />;
+    case 'unread':
+      return <UnreadDivider count={row.count} />;
+    case 'message':
+      return <MessageRow row={row} />;
+  }
+}
+
+/** `undefined` stands for the end of the list. */
+function findTargetIndex(rows: FeedRow[], target: ScrollTarget): number | undefined {
+  if (target.type === 'latest') return undefined;
+  const index = rows.findIndex((row) =>
+    target.type === 'message' ? row.key === target.key : row.type === 'unread',
+  );
+  return index < 0 ? undefined : index;
+}
+
+/** One window of a feed, as a recycling list. */
+export function MessageList({
+  plot,
+  feed,
+  rows,
+  target,
+  isActive,
+  onAtEndChange,
+}: MessageListProps) {
+  const { t } = useTranslation('feed');
+  const dispatch = useAppDispatch();
+  const listRef = useRef<FlashListRef<FeedRow>>(null);
+  const initialTarget = useRef(target);
+  const targetIndex = findTargetIndex(rows, target);
+  const readMarkingProps = useReadMarking(plot.id, isActive, feed.isIncomplete);
+  const { scrollProps, scrollToEnd, stopFollowing } = useAutoScroll({
+    listRef,
+    rows,
+    hasNewer: feed.hasNewer,
+    readSequence: plot.readSequence,
+    isInitiallyAtEnd: targetIndex === undefined,
+    onAtEndChange,
+  });
+
+  const scrollToTarget = useEffectEvent(() => {
+    if (targetIndex === undefined) return scrollToEnd();
+    stopFollowing();
+    void listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.2 });
+  });
+  useEffect(() => {
+    if (target !== initialTarget.current) scrollToTarget();
+  }, [target]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      role="list"
+      aria-label={t('messages')}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      initialScrollIndex={targetIndex}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onStartReachedThreshold={PAGING_THRESHOLD}
+      onEndReachedThreshold={PAGING_THRESHOLD}
+      onStartReached={feed.hasOlder ? () => void dispatch(loadOlderMessages(plot.id)) : null}
+      onEndReached={feed.hasNewer ? () => void dispatch(loadNewerMessages(plot.id)) : null}
+      {...scrollProps}
+      {...readMarkingProps}
+    />
+  );
+}
