@@ -47,7 +47,7 @@ export function Navigator() {
       onReady={() => setIsReady(true)}
     >
       <Tab.Navigator
-        initialRouteName={groupName === 'signedOut' && language ? 'SignIn' : undefined}
+        initialRouteName={groupName === 'signedOut' && !language ? 'Language' : undefined}
         backBehavior="fullHistory"
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} />}

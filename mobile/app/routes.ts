@@ -3,10 +3,10 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 /** The parameters of every screen. */
 export type RouteParams = {
   Language: undefined;
-  SignIn: { inviteCode?: string } | undefined;
+  SignIn: { contact?: string } | undefined;
   VerifyCode: { contact: string; inviteCode?: string };
   ProfileSetup: undefined;
-  Invite: { code?: string } | undefined;
+  Invite: { code?: string; contact?: string } | undefined;
 
   Plots: undefined;
   Inbox: undefined;
@@ -19,6 +19,7 @@ export type RouteParams = {
   Feed: { plotId: string; messageId?: string };
   History: { plotId: string };
   PhotoReview: { plotId: string };
+  PhotoViewer: { plotId: string; messageId: string; index: number };
   /** With `replacedRecommendationId`, the form writes a correction. */
   WriteRecommendation: { plotId: string; replacedRecommendationId?: string };
   Treatment: { plotId: string; treatmentId: string };

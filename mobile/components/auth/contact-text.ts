@@ -1,0 +1,10 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
+/** Groups a phone number's digits, as in "+254 712 345678". An e-mail address is unchanged. */
+export function formatContact(address: string): string {
+  return parsePhoneNumberFromString(address, { extract: false })?.formatInternational() ?? address;
+}
+
+export function getContactText({ phone, email }: { phone: string | null; email: string | null }) {
+  return formatContact(phone ?? email ?? '');
+}
