@@ -9,11 +9,14 @@ import { InviteScreen } from '@/components/invites/InviteScreen';
 import { PhotoReviewScreen } from '@/components/photos/PhotoReviewScreen';
 import { PhotoViewerScreen } from '@/components/photos/PhotoViewerScreen';
 import { PlotsScreen } from '@/components/plots/PlotsScreen';
+import { WriteRecommendationScreen } from '@/components/recommendations/WriteRecommendationScreen';
+import { TreatmentScreen } from '@/components/treatments/TreatmentScreen';
 import type { ScreenName, ScreenProps } from './routes';
 
 type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
 
 const signedInScreens = {
+  Treatment: TreatmentScreen,
   Feed: FeedScreen,
   PhotoReview: PhotoReviewScreen,
   PhotoViewer: PhotoViewerScreen,
@@ -22,6 +25,7 @@ const signedInScreens = {
 
 const advisorScreens = {
   Inbox: InboxScreen,
+  WriteRecommendation: WriteRecommendationScreen,
   ...signedInScreens,
 } satisfies Screens;
 

@@ -13,6 +13,7 @@ import { shadows } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppSelector } from '@/hooks/useStore';
 import type { FeedMessage } from '@/store/feed';
+import { EditUnsentButton } from './EditUnsentButton';
 import { RecommendationActions } from './RecommendationActions';
 import { RecommendationNotices } from './RecommendationNotices';
 import { TreatmentRow } from './TreatmentRow';
@@ -52,6 +53,7 @@ export function RecommendationCard({ message, footer, onLongPress }: Recommendat
   if (!recommendation) return null;
   const { diagnosis, items, withdrawnAt, withdrawalReason } = recommendation;
   const isSent = message.localStatus === 'sent';
+  const isEditable = message.localStatus === 'queued' || message.localStatus === 'failed';
   return (
     // Not a control itself: screen readers must reach the buttons inside it.
     <Touchable
@@ -92,6 +94,9 @@ export function RecommendationCard({ message, footer, onLongPress }: Recommendat
         {canAdvise && isSent && !withdrawnAt && (
           // The key discards the dialog's state when the list recycles this card.
           <RecommendationActions key={message.key} recommendation={recommendation} />
+        )}
+        {canAdvise && isEditable && (
+          <EditUnsentButton key={message.key} recommendation={recommendation} />
         )}
         {footer}
       </View>

@@ -9,6 +9,7 @@ export type TreatmentStatus =
 
 /** The number of days for which the strip repeats a withdrawal. */
 const WITHDRAWAL_WARNING_DAYS = 7;
+const STALE_AFTER_DAYS = 30;
 /** Sorts after every calendar date. */
 const NO_DATE = '9999';
 
@@ -46,24 +47,25 @@ function getSortKey(item: TimingWindow, today: string): string {
   return item.timingStart ? `2${item.timingStart}` : '1';
 }
 
+/** Whether the item's last date, or else its recommendation, is more than `STALE_AFTER_DAYS` old. */
+function isStale({ item, recommendation }: Treatment, today: string): boolean {
+  const lastDate = item.timingEnd ?? item.timingStart ?? toLocalDate(recommendation.createdAt);
+  return countDaysBetween(lastDate, today) > STALE_AFTER_DAYS;
+}
+
 /**
- * Lists the open treatments, next first: due ones by end date, undated ones, then upcoming ones by
- * start date. An overdue one leads until a recommendation is written after its window has ended,
- * so that an item abandoned last season does not hide the current plan.
+ * Lists the open treatments, next first: overdue and due ones by end date, undated ones, then
+ * upcoming ones by start date. Stale ones come last, so that they do not hide the current plan.
  */
 export function listOpenTreatments(treatments: readonly Treatment[], today: string): Treatment[] {
   const openTreatments = treatments.filter(isTreatmentOpen);
-  const latest = openTreatments.at(-1);
-  if (!latest) return [];
-  const latestPlanDate = toLocalDate(latest.recommendation.createdAt);
-  const isSuperseded = ({ item }: Treatment) => getTimingStatus(item, latestPlanDate) === 'overdue';
   return [
     ...openTreatments
-      .filter((treatment) => !isSuperseded(treatment))
+      .filter((treatment) => !isStale(treatment, today))
       .sort((first, second) =>
         getSortKey(first.item, today).localeCompare(getSortKey(second.item, today)),
       ),
-    ...openTreatments.filter(isSuperseded).reverse(),
+    ...openTreatments.filter((treatment) => isStale(treatment, today)).reverse(),
   ];
 }
 
