@@ -44,23 +44,32 @@ function createTooLargeError(): ApiError {
   return new ApiError('payloadTooLarge', `The file exceeds ${limits.uploadBytes} bytes`);
 }
 
+async function readFilePart(request: FastifyRequest): Promise<Upload> {
+  // The parser would wait forever for a request that was aborted before it started listening.
+  if (request.raw.destroyed) throw new Error('the request was aborted');
+  const part = await request.file();
+  if (part?.fieldname !== 'file') throw new Error('it has no file in the field "file"');
+  // By itself, the parser reports the size limit only after it has read the whole body.
+  if (part.file.truncated) throw createTooLargeError();
+  part.file.once('limit', () => part.file.destroy(createTooLargeError()));
+  // A part of type application/octet-stream is a file even without a name.
+  const fileName = (part.filename ?? '').replaceAll('\0', '').slice(0, FILE_NAME_LENGTH);
+  return { content: await part.toBuffer(), fileName };
+}
+
 async function readUpload(request: FastifyRequest): Promise<Upload> {
   const { socket } = request.raw;
   const previousTimeoutMs = socket.timeout ?? 0;
   socket.setTimeout(STALL_TIMEOUT_MS);
   try {
-    const part = await request.file();
-    if (part?.fieldname !== 'file') throw new Error('it has no file in the field "file"');
-    // A part of type application/octet-stream is a file even without a name.
-    const fileName = (part.filename ?? '').replaceAll('\0', '').slice(0, FILE_NAME_LENGTH);
-    return { content: await part.toBuffer(), fileName };
+    return await readFilePart(request);
   } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw createTooLargeError();
-    }
+    if (error instanceof ApiError) throw error;
     throw new ApiError('invalidRequest', `The multipart body is invalid: ${String(error)}`);
   } finally {
     socket.setTimeout(previousTimeoutMs);
+    // Discards the rest, for clients that read the response only after sending everything.
+    request.raw.unpipe().resume();
   }
 }
 

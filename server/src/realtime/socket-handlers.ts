@@ -26,7 +26,11 @@ function handleSends(context: ServerContext, socket: ClientSocket): void {
       throw new ApiError('rateLimited', `${MAXIMUM_PENDING_SENDS} sends await their ack`, 1);
     }
     const request = { ...sendMessageRequestSchema.parse(payload), senderId: socket.data.actor.id };
-    const startSend = () => sendMessage(context, request, socket.id);
+    const startSend = () => {
+      // The session may be revoked, or the server stopping. A client repeats what has no ack.
+      if (socket.disconnected) throw new ApiError('serviceUnavailable', 'The socket is closed');
+      return sendMessage(context, request, socket.id);
+    };
     const currentSend = previousSend?.then(startSend, startSend) ?? startSend();
     previousSend = currentSend;
     pendingCount += 1;

@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream';
 import type { ClientToServerEvents, ServerToClientEvents } from '@plotside/contract';
 import type { FastifyInstance } from 'fastify';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
@@ -28,6 +29,23 @@ export type ClientSocket = Socket<
 /** Far above the largest valid message, so that an overlong text gets an error ack. */
 export const MAXIMUM_PACKET_BYTES = 256 * 1024;
 
+function closeSocketsOnShutdown(http: FastifyInstance, io: SocketServer): void {
+  const connections = new Set<Duplex>();
+  function removeConnection(this: Duplex) {
+    connections.delete(this);
+  }
+  http.server.on('upgrade', (_request, connection) => {
+    connections.add(connection.on('close', removeConnection));
+  });
+  http.addHook('preClose', (done) => {
+    // Clients reconnect after a closed transport, but not after a Socket.IO disconnect packet.
+    io.engine.close();
+    // ws would wait 30 s for the close frame of a phone that has lost its signal.
+    for (const connection of connections) connection.destroy();
+    done();
+  });
+}
+
 /** Attaches Socket.IO to `http`, and closes it with `http`. */
 export async function createSocketServer(
   http: FastifyInstance,
@@ -38,11 +56,7 @@ export async function createSocketServer(
     maxHttpBufferSize: MAXIMUM_PACKET_BYTES,
     cors: { origin: dependencies.settings.allowedOrigins },
   });
-  // Clients reconnect after a closed transport, but not after a Socket.IO disconnect packet.
-  http.addHook('preClose', (done) => {
-    io.engine.close();
-    done();
-  });
+  closeSocketsOnShutdown(http, io);
   if (dependencies.settings.isClusterMode) {
     http.addHook('onClose', await attachClusterAdapter(io, dependencies));
   }
