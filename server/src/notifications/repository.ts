@@ -3,6 +3,7 @@ import { sql, type InferResult } from 'kysely';
 import type { Actor } from '../auth/sessions';
 import type { Database } from '../database/connection';
 import { addToNow, NOW } from '../database/time';
+import { lockAccount } from '../users/repository';
 
 export type NotifiedKind = Exclude<MessageKind, 'system'>;
 
@@ -30,11 +31,12 @@ export async function upsertDevice(
 ): Promise<void> {
   const row = { ...device, userId: actor.id, sessionId: actor.sessionId };
   await database.transaction().execute(async (transaction) => {
+    await lockAccount(transaction, actor.id);
     const session = await transaction
       .selectFrom('sessions')
       .select('id')
       .where('id', '=', actor.sessionId)
-      .forNoKeyUpdate()
+      .forKeyShare()
       .executeTakeFirst();
     if (!session) return;
     await transaction.deleteFrom('devices').where('sessionId', '=', session.id).execute();

@@ -5,7 +5,7 @@ import type { ServerContext } from '../context';
 import { NOW } from '../database/time';
 import { deleteInvites } from '../invites/repository';
 import { eraseUserContent, publishErasure } from '../plots/erasure';
-import { publishReassignments, transferFarmers } from './assignments';
+import { publishReassignments, transferFarmers, type Reassignment } from './assignments';
 import { findAdminId, getAccount, lockCooperative, updateAccount } from './repository';
 
 /** The row stays, without personal data, because messages and recommendations refer to it. */
@@ -16,7 +16,7 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
     const { role, cooperativeId } = await getAccount(transaction, userId);
     if (cooperativeId) await lockCooperative(transaction, cooperativeId);
 
-    const erasure = await eraseUserContent(transaction, userId);
+    // Changing `contact`, a unique column, waits for the user's running writes and blocks later ones.
     await updateAccount(transaction, userId, {
       name: '',
       contact: null,
@@ -28,10 +28,13 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
     await deleteCodes(transaction, contact);
     await deleteInvites(transaction, contact);
 
-    if (role === 'farmer' || !cooperativeId) return { erasure, reassignments: [] };
-    const adminId = await findAdminId(transaction, cooperativeId);
-    const reassignments = await transferFarmers(transaction, cooperativeId, userId, adminId);
-    return { erasure, reassignments };
+    let reassignments: Reassignment[] = [];
+    if (role !== 'farmer' && cooperativeId) {
+      const adminId = await findAdminId(transaction, cooperativeId);
+      reassignments = await transferFarmers(transaction, cooperativeId, userId, adminId);
+    }
+    // Last: it locks only some of a farmer's plots, and locking the rest afterwards could deadlock.
+    return { reassignments, erasure: await eraseUserContent(transaction, userId) };
   });
   context.realtime.disconnectUser(userId);
   await publishReassignments(context, result.reassignments);

@@ -14,14 +14,18 @@ function getProfileRow(database: Database, userId: string) {
     .leftJoin('assignments', 'assignments.farmerId', 'users.id')
     .leftJoin('users as technician', 'technician.id', 'assignments.technicianId')
     .selectAll('users')
-    .select(({ exists, selectFrom }) => [
+    .select((builder) => [
       'cooperatives.name as cooperativeName',
       'assignments.advisorKind',
       'assignments.technicianId',
       'technician.name as technicianName',
-      exists(
-        selectFrom('users as expert').select('expert.id').where('expert.isPanelExpert', '=', true),
-      )
+      builder
+        .exists(
+          builder
+            .selectFrom('users as expert')
+            .select('expert.id')
+            .where('expert.isPanelExpert', '=', true),
+        )
         .$castTo<boolean>()
         .as('hasPanelExpert'),
     ])
