@@ -1,5 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 
+export type HistoryTab = 'reports' | 'recommendations' | 'treatments';
+
 /** The parameters of every screen. */
 export type RouteParams = {
   Language: undefined;
@@ -17,7 +19,7 @@ export type RouteParams = {
   PlotDetails: { plotId: string };
   /** With `messageId`, the feed opens at that message. */
   Feed: { plotId: string; messageId?: string };
-  History: { plotId: string };
+  History: { plotId: string; tab?: HistoryTab; season?: string | null };
   PhotoReview: { plotId: string };
   PhotoViewer: { plotId: string; messageId: string; index: number };
   /** With `replacedRecommendationId`, the form writes a correction. */

@@ -4,18 +4,31 @@ import { ProfileSetupScreen } from '@/components/auth/ProfileSetupScreen';
 import { SignInScreen } from '@/components/auth/SignInScreen';
 import { VerifyCodeScreen } from '@/components/auth/VerifyCodeScreen';
 import { FeedScreen } from '@/components/feed/FeedScreen';
+import { HistoryScreen } from '@/components/history/HistoryScreen';
 import { InboxScreen } from '@/components/inbox/InboxScreen';
+import { InviteFormScreen } from '@/components/invites/InviteFormScreen';
 import { InviteScreen } from '@/components/invites/InviteScreen';
+import { InvitesScreen } from '@/components/invites/InvitesScreen';
+import { MembersScreen } from '@/components/invites/MembersScreen';
 import { PhotoReviewScreen } from '@/components/photos/PhotoReviewScreen';
 import { PhotoViewerScreen } from '@/components/photos/PhotoViewerScreen';
+import { ArchivedPlotsScreen } from '@/components/plots/ArchivedPlotsScreen';
+import { PlotDetailsScreen } from '@/components/plots/PlotDetailsScreen';
+import { PlotFormScreen } from '@/components/plots/PlotFormScreen';
 import { PlotsScreen } from '@/components/plots/PlotsScreen';
 import { WriteRecommendationScreen } from '@/components/recommendations/WriteRecommendationScreen';
+import { PrivacyScreen } from '@/components/settings/PrivacyScreen';
+import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import { TreatmentScreen } from '@/components/treatments/TreatmentScreen';
 import type { ScreenName, ScreenProps } from './routes';
 
 type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
 
 const signedInScreens = {
+  Settings: SettingsScreen,
+  Privacy: PrivacyScreen,
+  PlotDetails: PlotDetailsScreen,
+  History: HistoryScreen,
   Treatment: TreatmentScreen,
   Feed: FeedScreen,
   PhotoReview: PhotoReviewScreen,
@@ -25,6 +38,8 @@ const signedInScreens = {
 
 const advisorScreens = {
   Inbox: InboxScreen,
+  Invites: InvitesScreen,
+  InviteForm: InviteFormScreen,
   WriteRecommendation: WriteRecommendationScreen,
   ...signedInScreens,
 } satisfies Screens;
@@ -35,15 +50,18 @@ export const screenGroups = {
     SignIn: SignInScreen,
     Language: LanguageScreen,
     VerifyCode: VerifyCodeScreen,
+    Privacy: PrivacyScreen,
     Invite: InviteScreen,
   },
   profileSetup: { ProfileSetup: ProfileSetupScreen, Invite: InviteScreen },
   farmer: {
     Plots: PlotsScreen,
+    PlotForm: PlotFormScreen,
+    ArchivedPlots: ArchivedPlotsScreen,
     ...signedInScreens,
   },
   technician: advisorScreens,
-  admin: { ...advisorScreens },
+  admin: { ...advisorScreens, Members: MembersScreen },
 } satisfies Record<string, Screens>;
 
 export type ScreenGroupName = keyof typeof screenGroups;

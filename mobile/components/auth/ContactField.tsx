@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { FieldFrame } from '@/components/ui/FieldFrame';
 import { QueryStatus } from '@/components/ui/QueryStatus';
 import { TextField } from '@/components/ui/TextField';
 import { CountryField } from './CountryField';
@@ -10,7 +11,7 @@ interface ContactFieldProps {
   /** Lets the system suggest the device owner's number or address. */
   isOwnContact?: boolean;
   hint?: string;
-  onSubmit: () => unknown;
+  onSubmit?: () => unknown;
 }
 
 /** Takes a phone number with its country, or an e-mail address. */
@@ -22,12 +23,14 @@ export function ContactField({ input, isOwnContact, hint, onSubmit }: ContactFie
   return (
     <>
       {channels.length > 1 && (
-        <ChipGroup
-          label={t('contact.channelGroup')}
-          options={channels.map((value) => ({ value, label: t(`contact.channel.${value}`) }))}
-          value={channel}
-          onChange={(value) => updateValues({ channel: value })}
-        />
+        <FieldFrame label={t('contact.channelGroup')}>
+          <ChipGroup
+            label={t('contact.channelGroup')}
+            options={channels.map((value) => ({ value, label: t(`contact.channel.${value}`) }))}
+            value={channel}
+            onChange={(value) => updateValues({ channel: value })}
+          />
+        </FieldFrame>
       )}
       {channel === 'sms' && (
         <CountryField
@@ -47,7 +50,7 @@ export function ContactField({ input, isOwnContact, hint, onSubmit }: ContactFie
         autoCapitalize="none"
         autoCorrect={false}
         onChangeText={(text) => updateValues({ [channel]: text })}
-        onSubmitEditing={() => void onSubmit()}
+        onSubmitEditing={() => void onSubmit?.()}
       />
     </>
   );

@@ -17,7 +17,8 @@ export function getPlotName({ name }: Pick<Plot, 'name'>): string {
 /** A name from the crop list follows the reader's language. Any other text stays as typed. */
 export function getCropName({ crop, cropId }: Pick<Plot, 'crop' | 'cropId'>): string {
   const names = crops.find(({ id }) => id === cropId)?.names;
-  return names && Object.values(names).includes(crop) ? names[getLanguage()] : crop;
+  // The server replaces a deleted farmer's text with the crop's id.
+  return names && [cropId, ...Object.values(names)].includes(crop) ? names[getLanguage()] : crop;
 }
 
 /** "1.5 ha", or `null` for a plot without an area. */
