@@ -72,4 +72,6 @@ export interface PlatformServices {
   PinMap: ComponentType<PinMapProps> | null;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
+  /** Opens the system's share sheet. */
+  shareText(message: string): Promise<unknown>;
 }

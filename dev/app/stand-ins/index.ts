@@ -38,5 +38,6 @@ export const browserPlatform: PlatformServices = {
   push,
   backgroundTask: { setScheduled: () => Promise.resolve() },
   PinMap: GridPinMap,
+  shareText: (message) => Promise.resolve(window.alert(`A phone shares this text: ${message}`)),
   openSettings: () => Promise.resolve(window.alert('A phone opens its system settings here.')),
 };

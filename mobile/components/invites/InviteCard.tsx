@@ -1,7 +1,7 @@
 import { buildInviteLink, type Invite } from '@plotside/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share, View } from 'react-native';
+import { View } from 'react-native';
 import { formatContact } from '@/components/auth/contact-text';
 import { joinDetails } from '@/components/plots/plot-text';
 import { Badge } from '@/components/ui/Badge';
@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useClock';
+import { usePlatform } from '@/hooks/usePlatform';
 import { formatCalendarDate, toLocalDate } from '@/i18n/dates';
 import { useCreateInviteMutation, useRevokeInviteMutation } from '@/store/directory-api';
 import { formatInviteCode } from './invite-code-text';
@@ -20,10 +21,11 @@ const statusTones = { pending: 'warning', accepted: 'success', expired: 'neutral
 
 function PendingInviteActions({ invite: { code, contact } }: { invite: Invite }) {
   const { t } = useTranslation('invites');
+  const platform = usePlatform();
   const [revokeInvite] = useRevokeInviteMutation();
   const [isRevoking, setIsRevoking] = useState(false);
   const shareInvite = useAsyncAction(
-    () => Share.share({ message: t('list.shareText', { code, link: buildInviteLink(code) }) }),
+    () => platform.shareText(t('list.shareText', { code, link: buildInviteLink(code) })),
     useToast(),
   );
   const buttonProps = {

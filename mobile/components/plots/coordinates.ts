@@ -29,9 +29,10 @@ export function parseCoordinate(text: string, axis: Axis): number {
 /** Splits "-1.286, 36.821", as map apps copy it. Returns `null` for any other text. */
 export function splitCoordinatePair(text: string): Record<Axis, string> | null {
   const [lat = '', lng = '', ...rest] = text.trim().split(PAIR_SEPARATOR_PATTERN).filter(Boolean);
-  const isPair =
-    rest.length === 0 && !isNaN(parseCoordinate(lat, 'lat') + parseCoordinate(lng, 'lng'));
-  return isPair ? { lat, lng } : null;
+  // "36, 82" is more likely one number with a stray space.
+  const hasDecimals = [lat, lng].every((part) => /[.,]\d/.test(part));
+  const isValid = !isNaN(parseCoordinate(lat, 'lat') + parseCoordinate(lng, 'lng'));
+  return rest.length === 0 && hasDecimals && isValid ? { lat, lng } : null;
 }
 
 /** Uses a decimal point in every language, as map apps do. */

@@ -1,4 +1,4 @@
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import type { PlatformServices } from '../platform-services';
 import { nativeBackgroundTask } from './background-task';
 import { buildSettings } from './build-settings';
@@ -14,5 +14,6 @@ export const nativePlatform: PlatformServices = {
   backgroundTask: nativeBackgroundTask,
   // MapView crashes on Android without an API key. iOS uses Apple Maps, which needs none.
   PinMap: Platform.OS === 'ios' || buildSettings.hasAndroidMapKey ? NativePinMap : null,
+  shareText: (message) => Share.share({ message }),
   openSettings: () => Linking.openSettings(),
 };
