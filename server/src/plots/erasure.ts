@@ -93,8 +93,8 @@ function selectAuthoredPlotsForUpdate(transaction: Database, senderId: string) {
 }
 
 /**
- * Erases a user's plots, messages and media. Call it first in the transaction that deletes the
- * account, and pass the result to `publishErasure` after the commit.
+ * Erases a user's plots, messages and media. Call it in the transaction that has marked the account
+ * as deleted, and pass the result to `publishErasure` after the commit.
  */
 export async function eraseUserContent(transaction: Database, userId: string): Promise<Erasure> {
   // This lock waits for the user's running writes and blocks later ones.
@@ -117,12 +117,7 @@ export async function eraseUserContent(transaction: Database, userId: string): P
     }
     if (role === 'farmer') await eraseFarmerFromPlot(transaction, plot);
     else await eraseAdvisorFromPlot(transaction, plot, userId);
-    const change = await collectPlotChange(transaction, plot);
-    for (const message of change.messages) {
-      // The caller removes the name from `users` later in this transaction.
-      if (message.senderId === userId) message.senderName = null;
-    }
-    erasure.changes.push(change);
+    erasure.changes.push(await collectPlotChange(transaction, plot));
   }
   return erasure;
 }

@@ -66,10 +66,12 @@ export async function incrementPlotVersions(
   transaction: Database,
   farmerId: string,
 ): Promise<void> {
+  // Locking in a subquery can deadlock: the outer update would queue on the older row versions.
+  const plots = await selectFarmerPlotsForUpdate(transaction, farmerId).select('id').execute();
   await transaction
     .updateTable('plots')
     .set({ version: sql`version + 1` })
-    .where('id', 'in', selectFarmerPlotsForUpdate(transaction, farmerId).select('id'))
+    .where(sql<boolean>`id = any(${plots.map(({ id }) => id)})`)
     .execute();
 }
 

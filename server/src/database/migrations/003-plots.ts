@@ -39,8 +39,9 @@ $$;
 -- every write that checks visibility.
 create function copy_advisor_to_plots() returns trigger language plpgsql as $$
 begin
+  perform from plots where farmer_id = new.farmer_id order by id for no key update;
   update plots set advisor_id = new.advisor_id, version = version + 1
-  where id in (select id from plots where farmer_id = new.farmer_id order by id for no key update);
+  where farmer_id = new.farmer_id;
   return null;
 end $$;
 
