@@ -6,6 +6,8 @@ export interface Preferences {
   tankSizeL: number | null;
   /** The plot for which the camera or gallery is open, in case Android kills the app meanwhile. */
   pickerPlotId: string | null;
+  /** The draft photo that the picker's result replaces. */
+  pickerReplacedPhotoId: string | null;
 }
 
 export interface Settings extends Preferences {
@@ -26,6 +28,7 @@ export interface Settings extends Preferences {
 export const DEFAULT_SETTINGS: Settings = {
   tankSizeL: null,
   pickerPlotId: null,
+  pickerReplacedPhotoId: null,
   language: null,
   clockOffsetMs: 0,
   user: null,

@@ -7,6 +7,9 @@ export const selectTankSizeL = (state: RootState) => state.settings.tankSizeL;
 
 export const selectPickerPlotId = (state: RootState) => state.settings.pickerPlotId;
 
+export const selectPickerReplacedPhotoId = (state: RootState) =>
+  state.settings.pickerReplacedPhotoId;
+
 /** The products that this advisor has recommended, latest first. Available offline. */
 export const selectProducts = (state: RootState) => state.settings.products;
 

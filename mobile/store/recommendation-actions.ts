@@ -19,6 +19,12 @@ import { selectUnsentCompletion } from './recommendations';
 import { createSessionThunk } from './thunk';
 import { overlayEntries } from './views/recommendation-overlay';
 
+interface NewRecommendation extends RecommendationInput {
+  plotId: string;
+  /** The `replacedRecommendationId` under which the form's draft is stored, if that differs. */
+  formKey?: string;
+}
+
 type Completion = Omit<CompleteTreatmentRequest, 'clientId'> & {
   plotId: string;
   treatmentId: string;
@@ -43,7 +49,7 @@ async function getRecommendation(
 /** Queues a recommendation, or a correction if `replacedRecommendationId` is set; clears its form draft. */
 export const postRecommendation = createSessionThunk(
   'recommendations/post',
-  ({ plotId, ...fields }: RecommendationInput & { plotId: string }, context) =>
+  ({ plotId, formKey, ...fields }: NewRecommendation, context) =>
     writeUserData(context, async (sql) => {
       const input = postRecommendationRequestSchema.omit({ clientId: true }).parse(fields);
       await storeEntries(context, sql, [
@@ -51,7 +57,7 @@ export const postRecommendation = createSessionThunk(
       ]);
 
       const state = context.getState();
-      const { replacedRecommendationId } = input;
+      const replacedRecommendationId = formKey ?? input.replacedRecommendationId;
       await clearDraftFields(
         context,
         sql,
