@@ -1,0 +1,131 @@
+import { limits } from '@plotside/contract';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import type { ScreenProps } from '@/app/routes';
+import { Button } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Illustration } from '@/components/ui/Illustration';
+import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { Screen } from '@/components/ui/Screen';
+import { colors } from '@/components/ui/theme';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useAppSelector } from '@/hooks/useStore';
+import { translateError } from '@/i18n/errors';
+import { selectPlot } from '@/store/plots';
+import { CaptionField } from './CaptionField';
+import { DraftPhotoStrip } from './DraftPhotoStrip';
+import { PhotoImage } from './PhotoImage';
+import { PhotoSourceSheet } from './PhotoSourceSheet';
+import { usePhotoPicker } from './usePhotoPicker';
+import { usePhotoReview } from './usePhotoReview';
+
+export function PhotoReviewScreen({ route }: ScreenProps<'PhotoReview'>) {
+  const { plotId } = route.params;
+  const { t } = useTranslation('photos');
+  const goBack = useGoBack();
+  const picker = usePhotoPicker(plotId);
+  const review = usePhotoReview(plotId);
+  const { photos, pendingCount, selectedPhoto, flaggedPhoto, isSending } = review;
+  const isPreparing = pendingCount > 0;
+  const scrollView = useRef<ScrollView>(null);
+  // The notices come last, and must be visible on a small screen.
+  const revealNotices = () => scrollView.current?.scrollToEnd({ animated: false });
+
+  const hasPlot = useAppSelector((state) => selectPlot(state, plotId) !== undefined);
+  useEffect(() => {
+    if (!hasPlot) goBack();
+  }, [hasPlot, goBack]);
+
+  return (
+    <Screen>
+      <Header
+        title={t('title')}
+        subtitle={t('counter', {
+          number: Math.min(photos.length + pendingCount, limits.photosPerMessage),
+          total: limits.photosPerMessage,
+        })}
+        action={
+          selectedPhoto && (
+            <IconButton
+              icon="trash-can-outline"
+              label={t('remove')}
+              isDisabled={isSending}
+              onPress={() => review.removePhoto(selectedPhoto.id)}
+            />
+          )
+        }
+      />
+      <OfflineBanner isQueueing />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <ScrollView
+          ref={scrollView}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1 }}
+          onContentSizeChange={revealNotices}
+        >
+          <View className="grow gap-2 px-4 pt-2">
+            <View className="min-h-40 grow justify-center overflow-hidden rounded-card bg-feed">
+              {selectedPhoto && <PhotoImage uri={selectedPhoto.uri} contentFit="contain" />}
+              {!selectedPhoto &&
+                (isPreparing ? (
+                  <ActivityIndicator size="large" color={colors.secondary} />
+                ) : (
+                  <Illustration icon="camera-outline" />
+                ))}
+            </View>
+            <DraftPhotoStrip
+              photos={photos}
+              pendingCount={pendingCount}
+              selectedId={selectedPhoto?.id}
+              onSelect={review.selectPhoto}
+              onAdd={isSending ? undefined : picker.openSheet}
+            />
+            <ErrorNotice message={review.errorMessages.join('\n')} />
+            {photos.map(({ id, failureCode: code }, index) => (
+              <ErrorNotice
+                key={id}
+                message={
+                  code && t('refused', { number: index + 1, reason: translateError({ code }) })
+                }
+              />
+            ))}
+            {flaggedPhoto && (
+              <Notice
+                tone="warning"
+                icon="camera-retake-outline"
+                title={t('notCrop.title')}
+                description={t('notCrop.advice')}
+              />
+            )}
+          </View>
+        </ScrollView>
+        <View className="gap-3 px-4 pb-4 pt-3">
+          <CaptionField plotId={plotId} />
+          {flaggedPhoto && (
+            <Button
+              icon="camera-outline"
+              label={t('retake')}
+              isDisabled={isSending || isPreparing}
+              onPress={() => picker.pickPhotos('camera', flaggedPhoto.id)}
+            />
+          )}
+          <Button
+            // A press that began on Send must not end on Send anyway.
+            key={flaggedPhoto ? 'sendAnyway' : 'send'}
+            variant={flaggedPhoto ? 'secondary' : 'primary'}
+            icon={flaggedPhoto ? undefined : 'send'}
+            label={t(flaggedPhoto ? 'sendAnyway' : 'send')}
+            isPending={isSending}
+            isDisabled={isPreparing || photos.every(({ failureCode }) => failureCode)}
+            onPress={review.sendPhotos}
+          />
+        </View>
+      </KeyboardAvoidingView>
+      <PhotoSourceSheet picker={picker} />
+    </Screen>
+  );
+}
