@@ -1,6 +1,6 @@
 import type { ServerDependencies } from '@plotside/server/dependencies';
+import { createLogger } from '@plotside/server/logger';
 import { createDiskStorage } from '@plotside/server/providers/disk-storage';
-import { pino } from 'pino';
 import { createRecordingOtpSender } from './otp-sender';
 import { fileNameClassifier } from './photo-classifier';
 import { createRecordingPushGateway } from './push-gateway';
@@ -28,7 +28,7 @@ export function createStandInDependencies({
       smsCountries: [],
       smsDailyLimit: 1000,
     },
-    logger: pino({ level: 'warn' }),
+    logger: createLogger('warn'),
     otpSender: createRecordingOtpSender(writeLine),
     pushGateway: createRecordingPushGateway(writeLine),
     mediaStorage: createDiskStorage(mediaDirectory),

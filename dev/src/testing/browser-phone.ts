@@ -15,7 +15,8 @@ export interface BrowserPhoneOptions extends BrowserContextOptions {
 export type BrowserPhone = Awaited<ReturnType<typeof openBrowserPhone>>;
 
 /** Chromium logs these itself for every refused or interrupted request. */
-const NETWORK_LOG_PATTERN = /^Failed to load resource|^WebSocket connection to/;
+const NETWORK_LOG_PATTERN =
+  /^Failed to load resource|^WebSocket (connection to|is already in CLOSING)/;
 
 function collectConsoleProblems(page: Page): string[] {
   const problems: string[] = [];
