@@ -24,6 +24,8 @@ export interface FileStore {
   importFile(sourceUri: string, name: string): Promise<number>;
   /** Resolves to the size in bytes. A failed or refused download leaves no file. */
   downloadFile(url: string, name: string, options: DownloadOptions): Promise<number>;
+  /** Resolves to the size in bytes. */
+  writeFile(name: string, content: Uint8Array): Promise<number>;
   /** A URI for expo-image and expo-audio, valid in this process; `null` if the file is missing. */
   getFileUri(name: string): Promise<string | null>;
   /** A multipart body for axios, with the file in the field `file`. */

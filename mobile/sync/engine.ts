@@ -5,6 +5,7 @@ import type { ClientContext, SessionContext } from './context';
 import { DraftPhotoChecker } from './media/draft-photo-checker';
 import { MediaCache } from './media/media-cache';
 import { createPrefetchTask } from './media/prefetch';
+import { ThumbnailEvents } from './media/thumbnail-events';
 import { Uploader } from './media/uploader';
 import { OutboxProcessor } from './outbox/processor';
 import { createBackfillTask, createCatchUpTask } from './plots/feed-tasks';
@@ -42,7 +43,7 @@ export class SyncEngine {
     this.connection = new Connection(context, token, onUnauthorized);
     this.reconciler = new Reconciler(context, this.connection.socket);
     this.profile = new ProfileSync(context);
-    this.mediaCache = new MediaCache(context);
+    this.mediaCache = new MediaCache(context, new ThumbnailEvents(context, this.connection.socket));
     this.accountJob = new RetryingJob(context, () => this.syncAccount());
     this.connection.socket.on('connect', () => this.resumeSync());
 

@@ -28,6 +28,8 @@ export const browserFiles: FileStore = {
     return storeBlob(name, data);
   },
 
+  writeFile: (name, content) => storeBlob(name, new Blob([new Uint8Array(content)])),
+
   async getFileUri(name) {
     const blob = await get<Blob>(name, blobStore);
     if (!blob) return null;

@@ -75,10 +75,10 @@ export class MemoryFileStore implements FileStore {
     return Promise.resolve();
   }
 
-  private writeFile(name: string, content: Buffer): number {
+  writeFile(name: string, content: Uint8Array): Promise<number> {
     if (this.usedBytes + content.length > this.capacityBytes)
       throw new Error('ENOSPC (No space left on device)');
-    this.documentDirectory.set(name, content);
-    return content.length;
+    this.documentDirectory.set(name, Buffer.from(content));
+    return Promise.resolve(content.length);
   }
 }

@@ -22,6 +22,11 @@ export const nativeFiles: FileStore = {
     return getFile(name).size;
   },
 
+  writeFile(name, content) {
+    getFile(name).write(content);
+    return Promise.resolve(content.length);
+  },
+
   getFileUri(name) {
     const file = getFile(name);
     return Promise.resolve(file.exists ? file.uri : null);

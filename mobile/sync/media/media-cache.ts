@@ -14,6 +14,7 @@ import { mediaResolved } from '@/store/slices/media';
 import type { SessionContext } from '../context';
 import { createStoredName } from './attachments';
 import { deleteFiles, evictMediaFiles } from './eviction';
+import type { ThumbnailEvents } from './thumbnail-events';
 
 export interface MediaRequest {
   messageId: string;
@@ -34,7 +35,10 @@ export class MediaCache {
   private readonly downloadSlots = new Semaphore(DOWNLOAD_CONCURRENCY);
   private downloadCount = 0;
 
-  constructor(private readonly context: SessionContext) {}
+  constructor(
+    private readonly context: SessionContext,
+    private readonly thumbnailEvents: ThumbnailEvents,
+  ) {}
 
   /** Resolves to a local URI, after downloading the file unless it is cached. */
   resolveUri(request: MediaRequest): Promise<string> {
@@ -52,12 +56,7 @@ export class MediaCache {
     const isUnsent = request.key in attachments.byId;
     let uri = isUnsent ? media.full[request.key] : await this.findCachedUri(request);
     if (!uri && !isUnsent) {
-      // The latest request has the highest priority, because its row is the one on screen.
-      await this.downloadSlots.runExclusive(
-        () => this.downloadFile(request),
-        1,
-        ++this.downloadCount,
-      );
+      await this.cacheFile(request);
       uri = await this.findCachedUri(request);
     }
     if (!uri) throw new LocalError('fileMissing', `The file of ${request.key} does not exist`);
@@ -89,17 +88,27 @@ export class MediaCache {
     throw new ApiError('mediaNotFound', `Message ${messageId} has no media key ${key}`);
   }
 
-  private async downloadFile(request: MediaRequest): Promise<void> {
-    const { api, database, platform, options, generateId, getDeviceTime } = this.context;
+  /** Writes the file `name`, and resolves to its size in bytes. */
+  private async fetchFile({ key, variant }: MediaRequest, name: string): Promise<number> {
+    const { api, platform } = this.context;
+    const isThumbnail = variant === 'thumbnail';
+    const content = isThumbnail && (await this.thumbnailEvents.waitForContent(key));
+    if (content) return platform.files.writeFile(name, content);
+    const downloadFile = () =>
+      api.downloadMedia(key, isThumbnail, (url, options) =>
+        platform.files.downloadFile(url, name, options),
+      );
+    // The latest request has the highest priority, because its row is the one on screen.
+    return this.downloadSlots.runExclusive(downloadFile, 1, ++this.downloadCount);
+  }
+
+  private async cacheFile(request: MediaRequest): Promise<void> {
+    const { database, options, generateId, getDeviceTime } = this.context;
     const { key, variant } = request;
     const { kind } = await database.read((sql) => this.getOwningMessage(sql, request));
     const name = createStoredName(generateId(), kind);
     try {
-      const sizeBytes = await api.downloadMedia(
-        key,
-        variant === 'thumbnail',
-        (url, downloadOptions) => platform.files.downloadFile(url, name, downloadOptions),
-      );
+      const sizeBytes = await this.fetchFile(request, name);
       await database.write(async (sql) => {
         // The message may have been redacted or evicted during the download.
         const { id: messageId, plotId } = await this.getOwningMessage(sql, request);
