@@ -8,6 +8,7 @@ export * from './rules/crop-list';
 export * from './rules/crop-matching';
 export * from './rules/decimal';
 export * from './rules/invite-code';
+export * from './rules/plot-list-digest';
 export * from './schemas/auth';
 export * from './schemas/invites';
 export * from './schemas/media';
