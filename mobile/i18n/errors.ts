@@ -8,7 +8,8 @@ function isClientError(error: unknown): error is ClientError {
 }
 
 /** Returns the user's message for a `ClientError`, or for anything else that an action throws. */
-export function translateError(error: unknown): string {
+export function translateError(error: unknown, unexpectedMessage?: string): string {
   const { code, retryAfterSeconds = 60 } = isClientError(error) ? error : toClientError(error);
+  if (code === 'unexpected' && unexpectedMessage) return unexpectedMessage;
   return t(code, { ns: 'errors', minutes: Math.ceil(retryAfterSeconds / 60) });
 }

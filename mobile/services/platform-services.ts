@@ -72,6 +72,8 @@ export interface PlatformServices {
   backgroundTask: BackgroundTask;
   /** Fills its parent. `null` in a build without a map key. */
   PinMap: ComponentType<PinMapProps> | null;
+  /** Deletes a picked, resized or recorded file from the cache directory. It never throws. */
+  deleteTemporaryFile(uri: string): void;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
   /** Opens the system's share sheet. */

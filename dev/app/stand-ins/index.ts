@@ -39,5 +39,6 @@ export const browserPlatform: PlatformServices = {
   backgroundTask: { setScheduled: () => Promise.resolve() },
   PinMap: GridPinMap,
   shareText: (message) => Promise.resolve(window.alert(`A phone shares this text: ${message}`)),
+  deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
   openSettings: () => Promise.resolve(window.alert('A phone opens its system settings here.')),
 };

@@ -66,7 +66,7 @@ async function importPhoto(
     await store
       .dispatch(addDraftPhoto({ ...photo, plotId, replacedPhotoId }))
       .unwrap()
-      .finally(() => platform.deleteTemporaryFile?.(uri));
+      .finally(() => platform.deleteTemporaryFile(uri));
   } catch (error) {
     return translateError(error, t('unreadable', { ns: 'photos', fileName }));
   }
@@ -90,7 +90,7 @@ export async function importPhotos(
         errorMessages: message ? [...new Set([...errorMessages, message])] : errorMessages,
       }));
       // The picker's copy still has the original's location metadata.
-      platform.deleteTemporaryFile?.(asset.uri);
+      platform.deleteTemporaryFile(asset.uri);
     }
   });
 }

@@ -30,7 +30,7 @@ export function useVoiceRecording(plotId: string, showHint: (hint: string | null
 
   function discardAudio({ uri }: RecordedAudio): void {
     setSaveFailure(undefined);
-    platform.deleteTemporaryFile?.(uri);
+    platform.deleteTemporaryFile(uri);
   }
 
   async function saveAudio(audio: RecordedAudio, shouldSend: boolean): Promise<void> {

@@ -52,3 +52,13 @@ export const nativeFiles: FileStore = {
     return Promise.resolve();
   },
 };
+
+export function deleteTemporaryFile(uri: string): void {
+  // For a file of unknown type, Android's picker returns the content URI of the user's original.
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  try {
+    new File(uri).delete();
+  } catch {
+    // The system has already cleared the cache directory.
+  }
+}

@@ -2,7 +2,7 @@ import { Linking, Platform, Share } from 'react-native';
 import type { PlatformServices } from '../platform-services';
 import { nativeBackgroundTask } from './background-task';
 import { buildSettings } from './build-settings';
-import { nativeFiles } from './files';
+import { deleteTemporaryFile, nativeFiles } from './files';
 import { NativePinMap } from './NativePinMap';
 import { nativePush } from './push';
 import { nativeSecureStore } from './secure-store';
@@ -15,5 +15,6 @@ export const nativePlatform: PlatformServices = {
   // MapView crashes on Android without an API key. iOS uses Apple Maps, which needs none.
   PinMap: Platform.OS === 'ios' || buildSettings.hasAndroidMapKey ? NativePinMap : null,
   shareText: (message) => Share.share({ message }),
+  deleteTemporaryFile,
   openSettings: () => Linking.openSettings(),
 };
