@@ -8,6 +8,13 @@ import { treatmentItemSchema } from './schemas/recommendations';
 export const serverEventSchemas = {
   'message:new': messageSchema,
   'message:updated': messageSchema,
+  /** Follows a photo message's `message:new`, once per photo, for the other side only. */
+  'media:thumbnail': z.object({
+    messageId: idSchema,
+    key: idSchema,
+    /** WebP. Socket.IO delivers a Buffer under Node and an ArrayBuffer elsewhere. */
+    content: z.union([z.instanceof(Uint8Array<ArrayBufferLike>), z.instanceof(ArrayBuffer)]),
+  }),
   'treatment:completed': treatmentItemSchema,
   'plot:status': z.object({ plotId: idSchema, status: plotStatusSchema }),
   /** A plot was created, changed, or became visible to the receiver. */

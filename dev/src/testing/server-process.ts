@@ -1,4 +1,9 @@
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { build } from 'esbuild';
 import { execaNode } from 'execa';
+import serverManifest from '../../../server/package.json';
 
 export interface ServerProcessOptions {
   databaseUrl: string;
@@ -10,17 +15,33 @@ export interface ServerProcessOptions {
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
-const ENTRY_URL = new URL('server-process-main.ts', import.meta.url);
+/** Bundles as the production build does, so that no TypeScript loader adds to time or memory. */
+async function buildEntry(): Promise<string> {
+  const outfile = path.join(import.meta.dirname, `../../../server/.cache/${randomUUID()}.js`);
+  await build({
+    entryPoints: [path.join(import.meta.dirname, 'server-process-main.ts')],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    external: Object.keys(serverManifest.dependencies).filter(
+      (name) => !name.startsWith('@plotside/'),
+    ),
+  });
+  return outfile;
+}
 
 /** Starts the real server, with stand-in providers, as a child process on loopback. */
 export async function startServerProcess(options: ServerProcessOptions) {
-  const child = execaNode(ENTRY_URL, [JSON.stringify(options)], {
-    nodeOptions: ['--import', 'tsx'],
+  const entryPath = await buildEntry();
+  const child = execaNode(entryPath, [JSON.stringify(options)], {
+    nodeOptions: [],
+    ipc: true,
     stdout: 'inherit',
     stderr: 'inherit',
     reject: false,
   });
-  const url = (await child.getOneMessage()) as string;
+  const url = (await child.getOneMessage().finally(() => rm(entryPath))) as string;
   return {
     url,
     pid: child.pid,

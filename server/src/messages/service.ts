@@ -2,6 +2,7 @@ import type { MessageAck, MessagePage, ParsedRouteRequest } from '@plotside/cont
 import type { Actor } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
+import { publishThumbnails } from '../media/thumbnail-events';
 import { getPlotRecord } from '../plots/repository';
 import { createNotFoundError, getSide, selectVisiblePlot } from '../plots/visibility';
 import type { AppendedMessage, AppendRequest } from './append';
@@ -40,10 +41,11 @@ function buildTextRecord(request: AppendRequest, appended: AppendedMessage): Mes
 
 /** Stores a text, photo or voice message and publishes it to every socket but `socketId`. */
 export async function sendMessage(
-  { database, realtime, appendQueue }: ServerContext,
+  context: ServerContext,
   request: AppendRequest,
   socketId: string,
 ): Promise<MessageAck> {
+  const { database, realtime, appendQueue } = context;
   const result = await appendQueue.appendMessage(request);
   const isNew = result.outcome === 'appended';
   const record =
@@ -54,6 +56,7 @@ export async function sendMessage(
   // A duplicate is published as an update, because the process that stored the original may have
   // stopped before it published anything.
   realtime.publishMessage(result, isNew ? 'message:new' : 'message:updated', record, socketId);
+  if (isNew && record.kind === 'photo') void publishThumbnails(context, result, record);
   if (!isNew || result.isPlotChanged) {
     const plot = await getPlotRecord(database, request.plotId);
     realtime.publishPlot(plot, { isStatusChanged: isNew && result.isStatusChanged });

@@ -12,6 +12,11 @@ export interface PlotChange {
   after: PlotRecord;
   /** In ascending revision. */
   messages: MessageRecord[];
+  /**
+   * Nothing changed, as when a request is repeated. The latest state is then published again,
+   * because the process that committed the original may have stopped before it published.
+   */
+  isRepetition: boolean;
 }
 
 /** Of a larger change only the end is published; clients see the gap and fetch the rest. */
@@ -23,24 +28,26 @@ export async function collectPlotChange(
   before: PlotRow,
 ): Promise<PlotChange> {
   const after = await getPlotRecord(transaction, before.id);
+  const isRepetition = after.revision === before.revision && after.version === before.version;
+  const revisionCount = isRepetition ? 1 : after.revision - before.revision;
   const messages = await selectMessages(transaction)
     .where('plotId', '=', before.id)
-    .where('revision', '>', Math.max(before.revision, after.revision - MAXIMUM_PUBLISHED_MESSAGES))
+    .where('revision', '>', after.revision - Math.min(revisionCount, MAXIMUM_PUBLISHED_MESSAGES))
     .orderBy('revision')
     .execute();
-  return { before, after, messages };
+  return { before, after, messages, isRepetition };
 }
 
 /** Emits the events of a committed change. */
 export function publishPlotChange(
   { realtime }: ServerContext,
-  { before, after, messages }: PlotChange,
+  { before, after, messages, isRepetition }: PlotChange,
 ): void {
   for (const message of messages) {
     const event = message.sequence > before.lastSequence ? 'message:new' : 'message:updated';
     realtime.publishMessage(after, event, message);
   }
-  if (after.version !== before.version) {
+  if (isRepetition || after.version !== before.version) {
     realtime.publishPlot(after, { isStatusChanged: !after.closedAt !== !before.closedAt });
   }
 }

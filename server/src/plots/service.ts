@@ -11,9 +11,10 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { appendMessage } from '../messages/append';
 import { changePlot } from './changes';
-import { advanceReadCursor, getPlotRecord, type PlotRecord } from './repository';
+import { advanceReadCursor, selectPlots } from './repository';
 import { getPlot } from './summaries';
 import {
+  canViewPlot,
   createNotFoundError,
   lockActor,
   lockVisiblePlot,
@@ -23,12 +24,8 @@ import {
 
 type NewPlot = ParsedRouteRequest<'createPlot'>['body'];
 
-/** Returns `undefined` when a plot with that id exists already. */
-async function insertPlot(
-  transaction: Database,
-  actor: Actor,
-  fields: NewPlot,
-): Promise<PlotRecord | undefined> {
+/** Does nothing when a plot with that id exists already. */
+async function insertPlot(transaction: Database, actor: Actor, fields: NewPlot): Promise<void> {
   const { language } = await lockActor(transaction, actor);
   // This lock orders the insert against a reassignment and against the farmer's other inserts.
   const { advisorId } = await transaction
@@ -43,7 +40,7 @@ async function insertPlot(
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!inserted) return undefined;
+  if (!inserted) return;
   const { plotCount } = await transaction
     .selectFrom('plots')
     .select(({ fn }) => fn.countAll<number>().as('plotCount'))
@@ -52,7 +49,6 @@ async function insertPlot(
   if (plotCount > limits.plotsPerFarmer) {
     throw new ApiError('plotLimitReached', `A farmer has at most ${limits.plotsPerFarmer} plots`);
   }
-  return getPlotRecord(transaction, inserted.id);
 }
 
 export async function createPlot(
@@ -61,10 +57,14 @@ export async function createPlot(
   { id = randomUUID(), ...fields }: NewPlot,
 ): Promise<Plot> {
   requireSide(actor, 'farmer');
-  const plot = await database
+  await database
     .transaction()
     .execute((transaction) => insertPlot(transaction, actor, { id, ...fields }));
-  if (plot) realtime.publishPlot(plot);
+  const plot = await selectPlots(database)
+    .where('plots.id', '=', id)
+    .where(canViewPlot(actor))
+    .executeTakeFirstOrThrow(createNotFoundError);
+  realtime.publishPlot(plot);
   return getPlot(database, actor, id);
 }
 

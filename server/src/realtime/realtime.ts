@@ -56,6 +56,10 @@ export class Realtime {
     }
   }
 
+  publishThumbnail(recipientId: string, thumbnail: ServerEventPayload<'media:thumbnail'>): void {
+    this.io.to(getRecipientRoom(recipientId)).emit('media:thumbnail', thumbnail);
+  }
+
   publishPlot(plot: PlotRecord, { isStatusChanged = false } = {}): void {
     const details = serializePlotDetails(plot);
     this.publishEvent(plot, 'plot:updated', details);

@@ -3,7 +3,7 @@ import { ApiClient } from '@plotside/dev/testing/api-client';
 import { startTestServer } from '@plotside/dev/testing/test-server';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
-import { fetchFeed, recordEvents, waitUntil } from '../support/conversation';
+import { fetchFeed, recordEvents, sendPhotos, waitUntil } from '../support/conversation';
 import { createCooperative, createSampleRequests } from '../support/sample-requests';
 
 const server = await startTestServer();
@@ -150,6 +150,7 @@ test('no server event reaches an outsider', async () => {
 
   for (const name of ['message:send', 'completeTreatment', 'markPlotRead', 'deletePlot'])
     await sendSample(target.farmer, name, target);
+  await sendPhotos(target.farmer, target.plot.id);
   await sendSample(target.technician, 'closePlot', target);
 
   for (const name of Object.keys(serverEventSchemas)) await insider.waitForEvent(name);

@@ -6,6 +6,7 @@ import {
   createMp4,
   expectRefusal,
   fetchFeed,
+  recordEvents,
   uploadPhoto,
   waitUntil,
 } from '../support/conversation';
@@ -25,6 +26,23 @@ test("an upload is its uploader's alone until it is attached", async () => {
   await expectRefusal(attachPhotos(technician, plot, [key]), 'mediaNotFound');
   await attachPhotos(farmer, plot, [key]);
   expect(await getDownloadStatus(technician, key)).toBe(200);
+});
+
+test("a photo message's thumbnails follow it to the other side only", async () => {
+  const { farmer, technician, plot } = await server.createConversation();
+  const [sender, receiver] = await Promise.all([farmer, technician].map(recordEvents));
+  const key = await uploadPhoto(farmer);
+  const { id: messageId } = await attachPhotos(farmer, plot, [key]);
+  const response = await farmer.sendRequest('downloadMedia', {
+    params: { key },
+    query: { variant: 'thumbnail' },
+  });
+  const content = Buffer.from(await response.arrayBuffer());
+
+  await receiver.waitForEvent('media:thumbnail', { messageId, key, content });
+  expect(receiver.events[0].name).toBe('message:new');
+  await sender.flushEvents();
+  expect(sender.listPayloads('media:thumbnail')).toEqual([]);
 });
 
 test('five photos keep their order, and a sixth is refused', async () => {

@@ -30,6 +30,7 @@ test("messages of every size, and photos, reach the other process's sockets", as
   }
   const { id, mediaKeys } = await sendPhotos(farmer, plot.id, ['rust.jpg']);
   await recorder.waitForEvent('message:updated', { id, aiHint: 'rust' });
+  await recorder.waitForEvent('media:thumbnail', { key: mediaKeys[0] });
   const download = await remoteTechnician.sendRequest('downloadMedia', {
     params: { key: mediaKeys[0] },
   });

@@ -8,7 +8,7 @@ import { io } from 'socket.io-client';
 import { afterAll, expect, test } from 'vitest';
 import { createSession } from '../../src/auth/sessions';
 import { MAXIMUM_PACKET_BYTES } from '../../src/realtime/socket-server';
-import { expectRefusal, recordEvents } from '../support/conversation';
+import { expectRefusal, postRecommendation, recordEvents } from '../support/conversation';
 
 const server = await startTestServer({ logger: pino({ level: 'silent' }) });
 afterAll(() => server.stop());
@@ -59,6 +59,21 @@ test('an overlong text gets an error ack, and an oversized packet ends the conne
   await expectRefusal(sendLength(limits.textLength + 1), 'invalidRequest');
   await expect(sendLength(MAXIMUM_PACKET_BYTES)).rejects.toThrow('disconnected');
   expect(await sendLength(limits.textLength)).toMatchObject({ sequence: 1 });
+});
+
+test('a repeated write is published again, for devices that missed the original', async () => {
+  const { farmer, technician, plot } = await server.createConversation();
+  const writes = [
+    () => technician.sendMessage({ plotId: plot.id, kind: 'text', text: 'Hello', clientId: 'a' }),
+    () => postRecommendation(technician, plot.id, { clientId: 'b' }),
+  ];
+  for (const write of writes) {
+    const message = await write();
+    const recorder = await recordEvents(new ApiClient(server.url, farmer.token));
+    await write();
+    await recorder.waitForEvent('message:updated', message);
+    expect(recorder.listPayloads('message:new')).toEqual([]);
+  }
 });
 
 test("signing out disconnects that session's socket and no other", async () => {
