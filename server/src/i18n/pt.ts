@@ -20,8 +20,8 @@ export const pt: Translations = {
   sent_recommendation: '{{sender}} enviou uma recomendação',
   sent_treatmentUpdate: '{{sender}} concluiu um tratamento',
   sentSeveral: '{{sender}} enviou {{messageCount}} mensagens',
-  plotClosed_technician: 'Encerrado pelo seu técnico',
-  plotClosed_panel: 'Encerrado pelo painel de especialistas',
+  plotClosed_technician: 'Fechado pelo seu técnico',
+  plotClosed_panel: 'Fechado pelo painel de especialistas',
   withdrawn: '{{sender}} retirou uma recomendação. Não a aplique.',
   corrected: '{{sender}} corrigiu uma recomendação. Leia antes de aplicar qualquer produto.',
 };

@@ -33,7 +33,7 @@ test('signing up without an invite makes an independent farmer who waits for the
     advisor: { kind: 'panel', name: null, isAvailable: false },
   });
   const { code, text } = server.otpSender.messages.at(-1);
-  expect(text).toBe(`${code} es tu código de Plotside. Dura 10 minutos. No lo compartas.`);
+  expect(text).toBe(`${code} es su código de Plotside. Dura 10 minutos. No lo comparta.`);
 
   await server.createAccount('expert');
   expect((await farmer.callRoute('getProfile')).advisor.isAvailable).toBe(true);

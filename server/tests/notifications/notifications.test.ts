@@ -65,15 +65,15 @@ test.each([
   ],
   [
     'es',
-    'Tu técnico envió una recomendación',
-    'Cerrada por tu técnico',
+    'Su técnico envió una recomendación',
+    'Cerrada por su técnico',
     'Cerrada por el panel de expertos',
   ],
   [
     'pt',
     'Seu técnico enviou uma recomendação',
-    'Encerrado pelo seu técnico',
-    'Encerrado pelo painel de especialistas',
+    'Fechado pelo seu técnico',
+    'Fechado pelo painel de especialistas',
   ],
 ])(
   'a farmer is notified in %s, with their advisor label',

@@ -10,7 +10,7 @@ const notification = {
   plotId,
   collapseKey: `${plotId}:${randomUUID()}`,
   title: 'North "field"\n',
-  body: 'Tu técnico retiró una recomendación.',
+  body: 'Su técnico retiró una recomendación.',
   devices: [
     { pushToken: 'fcm-token', platform: 'android' },
     { pushToken: 'apns-token', platform: 'ios' },
