@@ -1,6 +1,17 @@
 import { TouchableOpacity, type TouchableOpacityProps } from 'react-native';
 
+const CONTROL_ROLES = ['button', 'radio', 'switch', 'tab'] as const;
+
 /** The base of everything that can be tapped: a button role and visible press feedback. */
-export function Touchable(props: TouchableOpacityProps) {
-  return <TouchableOpacity role="button" activeOpacity={0.7} {...props} />;
+export function Touchable({ role = 'button', ...props }: TouchableOpacityProps) {
+  // On a phone, `TouchableOpacity` drops `role` and forwards `accessibilityRole` only.
+  const accessibilityRole = CONTROL_ROLES.find((controlRole) => controlRole === role);
+  return (
+    <TouchableOpacity
+      role={role}
+      accessibilityRole={accessibilityRole}
+      activeOpacity={0.7}
+      {...props}
+    />
+  );
 }
