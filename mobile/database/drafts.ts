@@ -10,6 +10,8 @@ export interface Draft extends ReplyTarget {
   id: string;
   text: string;
   photoCaption: string;
+  /** Whether the last photos were sent although the crop check had asked for a retake. */
+  isRetakeDeclined: boolean;
   /** Form values by the id of the recommendation that they correct, or by `NEW_FORM_KEY`. */
   recommendationForms: Record<string, unknown>;
 }
@@ -19,6 +21,7 @@ export const NEW_FORM_KEY = 'new';
 export const EMPTY_DRAFT: Omit<Draft, 'id'> = {
   text: '',
   photoCaption: '',
+  isRetakeDeclined: false,
   replyToMessageId: null,
   replyToTreatmentId: null,
   recommendationForms: {},

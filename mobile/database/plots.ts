@@ -7,8 +7,6 @@ export interface CachedPlot extends Plot {
   syncedRevision: number | null;
   /** The cache has no gap from this sequence on; 1 means the whole feed. `null` like the above. */
   backfillSequence: number | null;
-  /** Whether the user has opened the plot on this device. */
-  wasOpened: boolean;
   /** The read cursor that the server has. A higher `readSequence` is still to be sent. */
   serverReadSequence: number;
   /** The server's last unread count, and the feed's last sequence at that time. */

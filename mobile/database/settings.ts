@@ -20,7 +20,6 @@ export interface Settings extends Preferences {
   outboxOwnerId: string | null;
   /** The server's epoch; `null` until the plot list has loaded once. */
   epoch: string | null;
-  plotListEtag: string | null;
   /** The products that this advisor has recommended, latest first. */
   products: string[];
 }
@@ -35,7 +34,6 @@ export const DEFAULT_SETTINGS: Settings = {
   userEtag: null,
   outboxOwnerId: null,
   epoch: null,
-  plotListEtag: null,
   products: [],
 };
 

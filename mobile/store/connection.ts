@@ -4,6 +4,9 @@ import type { RootState } from './root-reducer';
 export const selectIsOffline = ({ connection }: RootState) =>
   !connection.hasNetwork || connection.socketStatus === 'unreachable';
 
+/** New messages cannot be stored until the user frees space. */
+export const selectIsStorageFull = (state: RootState) => state.connection.isStorageFull;
+
 export const selectIsForeground = (state: RootState) => state.connection.isForeground;
 
 /** Add it to `Date.now()` for the server's time. */

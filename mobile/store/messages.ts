@@ -1,4 +1,4 @@
-import { writeUserData } from '@/sync/media/eviction';
+import { writeWithStorageRecovery } from '@/sync/cache/storage-recovery';
 import { addDraftReplyTarget, enqueueMessage, type OutgoingMessage } from '@/sync/outbox/messages';
 import { createSessionThunk } from './thunk';
 
@@ -10,6 +10,6 @@ export const sendText = createSessionThunk(
   'messages/sendText',
   (request: OutgoingMessage & { text: string }, context) => {
     const message = addDraftReplyTarget(context, request);
-    return writeUserData(context, (sql) => enqueueMessage(context, sql, message));
+    return writeWithStorageRecovery(context, (sql) => enqueueMessage(context, sql, message));
   },
 );

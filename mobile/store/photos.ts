@@ -4,7 +4,7 @@ import type { Attachment } from '@/database/attachments';
 import { LocalError } from '@/services/api-errors';
 import { discardAttachments, importAttachment, storeAttachments } from '@/sync/media/attachments';
 import { isAwaitingCropCheck } from '@/sync/media/draft-photo-checker';
-import { writeUserData } from '@/sync/media/eviction';
+import { writeWithStorageRecovery } from '@/sync/cache/storage-recovery';
 import { addDraftReplyTarget, enqueueMessage, type OutgoingMessage } from '@/sync/outbox/messages';
 import { waitForState } from '@/sync/scheduling/state-observers';
 import { selectIsOffline } from './connection';
@@ -104,7 +104,7 @@ export const sendDraftPhotos = createSessionThunk(
   (request: OutgoingMessage, context) => {
     const { plotId, text = selectDraft(context.getState(), plotId).photoCaption } = request;
     const message = addDraftReplyTarget(context, { ...request, text });
-    return writeUserData(context, async (sql) => {
+    return writeWithStorageRecovery(context, async (sql) => {
       const photos = selectPhotoAttachments(context.getState(), plotId);
       if (photos.length === 0) return;
       const acceptedPhotos = photos.filter(({ failureCode }) => !failureCode);

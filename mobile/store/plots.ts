@@ -12,7 +12,7 @@ import { ignoreErrorCode, LocalError } from '@/services/api-errors';
 import { removePlots } from '@/sync/cache/plot-removal';
 import { storePlots } from '@/sync/cache/plots';
 import type { SessionContext } from '@/sync/context';
-import { writeUserData } from '@/sync/media/eviction';
+import { writeWithStorageRecovery } from '@/sync/cache/storage-recovery';
 import { createEntry, discardEntries, storeEntries } from '@/sync/outbox/entries';
 import { selectIsOffline } from './connection';
 import type { ClientError } from './errors';
@@ -62,7 +62,7 @@ function savePlot(context: SessionContext, plot: Plot): Promise<void> {
 
 /** Edits a plot's `createPlot` entry and queues it again. Resolves to `false` if it has none. */
 function editUnsentPlot(context: SessionContext, plotId: string, changes: UpdatePlotRequest) {
-  return writeUserData(context, async (sql) => {
+  return writeWithStorageRecovery(context, async (sql) => {
     const entry = (await outboxTable.listAll(sql)).find((other) => other.plotId === plotId);
     if (entry?.type !== 'createPlot') return false;
     if (changes.archived)
@@ -88,7 +88,7 @@ export const createPlot = createSessionThunk('plots/create', async (fields: Plot
     input,
     isEdited: false,
   });
-  await writeUserData(context, (sql) => storeEntries(context, sql, [entry]));
+  await writeWithStorageRecovery(context, (sql) => storeEntries(context, sql, [entry]));
   return entry.plotId;
 });
 

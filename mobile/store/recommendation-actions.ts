@@ -12,7 +12,7 @@ import type { RecommendationInput } from '@/database/outbox';
 import { clearDraftFields } from '@/sync/cache/drafts';
 import { storeSettings } from '@/sync/cache/settings';
 import type { SessionContext } from '@/sync/context';
-import { writeUserData } from '@/sync/media/eviction';
+import { writeWithStorageRecovery } from '@/sync/cache/storage-recovery';
 import { createEntry, discardEntries, storeEntries } from '@/sync/outbox/entries';
 import { replaceRecommendationForm } from './drafts';
 import { selectUnsentCompletion } from './recommendations';
@@ -50,7 +50,7 @@ async function getRecommendation(
 export const postRecommendation = createSessionThunk(
   'recommendations/post',
   ({ plotId, formKey, ...fields }: NewRecommendation, context) =>
-    writeUserData(context, async (sql) => {
+    writeWithStorageRecovery(context, async (sql) => {
       const input = postRecommendationRequestSchema.omit({ clientId: true }).parse(fields);
       await storeEntries(context, sql, [
         createEntry(context, plotId, { type: 'postRecommendation', input }),
@@ -75,7 +75,7 @@ export const postRecommendation = createSessionThunk(
 export const withdrawRecommendation = createSessionThunk(
   'recommendations/withdraw',
   ({ plotId, recommendationId, reason }: Withdrawal, context) =>
-    writeUserData(context, async (sql) => {
+    writeWithStorageRecovery(context, async (sql) => {
       const recommendation = await getRecommendation(
         context,
         sql,
@@ -102,7 +102,7 @@ export const withdrawRecommendation = createSessionThunk(
 export const completeTreatment = createSessionThunk(
   'recommendations/completeTreatment',
   ({ plotId, treatmentId, ...fields }: Completion, context) =>
-    writeUserData(context, async (sql) => {
+    writeWithStorageRecovery(context, async (sql) => {
       const { completedAt, completedNote = null } = completeTreatmentRequestSchema
         .omit({ clientId: true })
         .parse(fields);

@@ -7,7 +7,7 @@ import {
   storeAttachments,
   type AttachmentFields,
 } from '@/sync/media/attachments';
-import { writeUserData } from '@/sync/media/eviction';
+import { writeWithStorageRecovery } from '@/sync/cache/storage-recovery';
 import { addDraftReplyTarget, enqueueMessage, type OutgoingMessage } from '@/sync/outbox/messages';
 import { selectDraftAttachments } from './media';
 import type { RootState } from './root-reducer';
@@ -90,7 +90,7 @@ export const sendVoiceDraft = createSessionThunk(
   'voice/sendDraft',
   (request: OutgoingMessage, context) => {
     const message = addDraftReplyTarget(context, request);
-    return writeUserData(context, async (sql) => {
+    return writeWithStorageRecovery(context, async (sql) => {
       const note = selectVoiceAttachment(context.getState(), request.plotId);
       if (note) await enqueueMessage(context, sql, message, [note]);
     });

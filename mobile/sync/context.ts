@@ -14,6 +14,8 @@ export const DEFAULT_SYNC_OPTIONS = {
   connectTimeoutMs: 20_000,
   /** iOS ends a background task after about 30 s. */
   flushTimeoutMs: 25_000,
+  /** Bounds the delay of an event that was lost because a server process died before publishing. */
+  refreshIntervalMs: 300_000,
   retryBackoff: { initialMs: 2000, maximumMs: 60_000, jitter: 0 },
   /** The jitter spreads out the devices that a server restart disconnects together. */
   reconnectBackoff: { initialMs: 1000, maximumMs: 30_000, jitter: 0.5 },

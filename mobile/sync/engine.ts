@@ -46,6 +46,8 @@ export class SyncEngine {
     this.mediaCache = new MediaCache(context, new ThumbnailEvents(context, this.connection.socket));
     this.accountJob = new RetryingJob(context, () => this.syncAccount());
     this.connection.socket.on('connect', () => this.resumeSync());
+    const refreshTimer = setInterval(() => this.resumeSync(), context.options.refreshIntervalMs);
+    cancellation.addListener(() => clearInterval(refreshTimer));
 
     const uploader = new Uploader(context);
     const outbox = new OutboxProcessor(context, this.connection, uploader);
@@ -57,11 +59,9 @@ export class SyncEngine {
       createBackfillTask(context),
     ].map((task) => createPlotJob(context, task));
 
-    observeState(
-      context,
-      (state) => state.plots,
-      () => plotJobs.forEach((job) => job.requestRun()),
-    );
+    const runPlotJobs = () => plotJobs.forEach((job) => job.requestRun());
+    observeState(context, (state) => state.plots, runPlotJobs);
+    observeState(context, (state) => state.lookups.recommendations, runPlotJobs);
     observeState(
       context,
       (state) => state.connection.plotListFetchCount,

@@ -5,6 +5,8 @@ import { cacheLoaded } from './cache-actions';
 interface ConnectionState {
   hasNetwork: boolean;
   isForeground: boolean;
+  /** Whether the last attempt to store messages or plots found no room. */
+  isStorageFull: boolean;
   /** `unreachable` lasts from a failed handshake until one succeeds. */
   socketStatus: 'connecting' | 'connected' | 'unreachable';
   /** Whether a plot list that was requested during the current connection is stored. */
@@ -16,6 +18,7 @@ interface ConnectionState {
 const initialState: ConnectionState = {
   hasNetwork: true,
   isForeground: true,
+  isStorageFull: false,
   socketStatus: 'connecting',
   isReconciled: false,
   plotListFetchCount: 0,
@@ -31,6 +34,9 @@ export const connectionSlice = createSlice({
     },
     foregroundChanged(state, { payload }: PayloadAction<boolean>) {
       state.isForeground = payload;
+    },
+    storageStatusChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isStorageFull = payload;
     },
     socketStatusChanged(state, { payload }: PayloadAction<ConnectionState['socketStatus']>) {
       if (payload !== 'connecting' || state.socketStatus === 'connected')
@@ -56,6 +62,7 @@ export const connectionSlice = createSlice({
 export const {
   networkChanged,
   foregroundChanged,
+  storageStatusChanged,
   socketStatusChanged,
   plotListFetched,
   plotListFailed,

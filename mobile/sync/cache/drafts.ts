@@ -20,17 +20,17 @@ export async function clearDraftFields(
   context: ClientContext,
   sql: Transaction,
   plotId: string,
-  emptyFields: DraftChanges,
+  resetValues: DraftChanges,
 ): Promise<void> {
   const draft = context.getState().drafts[plotId];
   if (!draft) return;
-  await draftsTable.upsertRows(sql, [{ ...draft, ...emptyFields }]);
+  await draftsTable.upsertRows(sql, [{ ...draft, ...resetValues }]);
   sql.afterCommit(() => {
     const latestDraft = context.getState().drafts[plotId] ?? draft;
     if (latestDraft === draft)
-      return context.dispatch(draftChanged({ id: plotId, ...emptyFields }));
+      return context.dispatch(draftChanged({ id: plotId, ...resetValues }));
     // Text that was typed during the commit belongs to the next message.
     const typedText = latestDraft.text !== draft.text && { text: latestDraft.text };
-    saveDraft(context, plotId, { ...emptyFields, ...typedText }).catch(context.reportError);
+    saveDraft(context, plotId, { ...resetValues, ...typedText }).catch(context.reportError);
   });
 }

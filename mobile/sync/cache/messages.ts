@@ -10,6 +10,7 @@ import { moveAttachmentsToCache } from '../media/attachments';
 import { evictMediaFiles } from '../media/eviction';
 import { mergeMessage } from './plot-merge';
 import { updateCachedPlot } from './plots';
+import { writeWithStorageRecovery } from './storage-recovery';
 
 /** Messages of one plot: a fetched page, or the single message of an event or an ack. */
 export type MessageBatch =
@@ -82,7 +83,7 @@ export function saveMessages(
   plotId: string,
   batch: MessageBatch,
 ): Promise<void> {
-  return context.database.write((sql) =>
+  return writeWithStorageRecovery(context, (sql) =>
     updateCachedPlot(context, sql, plotId, async (plot) => {
       const isCursorPage = batch.source === 'sincePage' || batch.source === 'beforePage';
       // The plot was evicted and cached again while the page was in flight.

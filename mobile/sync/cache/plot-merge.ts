@@ -5,7 +5,7 @@ export function getLastSequence(plot: Pick<Plot, 'lastMessage'>): number {
   return plot.lastMessage?.sequence ?? 0;
 }
 
-/** The state of a plot whose feed is unknown. */
+/** The state of a new plot, whose feed is empty. */
 export function createCachedPlot(details: PlotDetails): CachedPlot {
   return {
     ...details,
@@ -15,9 +15,8 @@ export function createCachedPlot(details: PlotDetails): CachedPlot {
     unreadCount: 0,
     readSequence: 0,
     counterpartReadSequence: 0,
-    syncedRevision: null,
-    backfillSequence: null,
-    wasOpened: false,
+    syncedRevision: 0,
+    backfillSequence: 1,
     serverReadSequence: 0,
     unreadSnapshot: { count: 0, lastSequence: 0 },
   };
@@ -72,11 +71,11 @@ export function mergePlot(
   plot = mergeReadSequence(plot, readSequence);
   plot = mergeCounterpartReadSequence(plot, counterpartReadSequence);
   if (lastMessage) plot = mergeMessage(plot, lastMessage);
-  const isNewEmptyFeed = revision === 0 && plot.syncedRevision === null;
+  const needsFirstPage = !cached && revision > 0;
   return {
     ...plot,
     revision: Math.max(plot.revision, revision),
     unreadSnapshot: { count: unreadCount, lastSequence: getLastSequence(incoming) },
-    ...(isNewEmptyFeed && { syncedRevision: 0, backfillSequence: 1 }),
+    ...(needsFirstPage && { syncedRevision: null, backfillSequence: null }),
   };
 }

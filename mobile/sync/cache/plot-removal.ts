@@ -10,7 +10,6 @@ import type { ClientContext } from '../context';
 import { discardAttachments } from '../media/attachments';
 import { evictMediaFiles } from '../media/eviction';
 import { storeEntries } from '../outbox/entries';
-import { storeSettings } from './settings';
 
 /** Deletes what was fetched from the server: the plots, their messages and their cached media. */
 export async function deleteFetchedData(
@@ -44,6 +43,5 @@ export async function removePlots(
   await discardAttachments(context, sql, draftAttachments);
   await draftsTable.deleteByIds(sql, plotIds);
   await deleteFetchedData(context, sql, plotIds);
-  await storeSettings(context, sql, { plotListEtag: null });
   sql.afterCommit(() => context.dispatch(plotsRemoved(plotIds)));
 }

@@ -5,7 +5,6 @@ import { plotsTable, type CachedPlot } from '@/database/plots';
 import { plotsStored } from '@/store/slices/plots';
 import type { SessionContext } from '../context';
 import { getLastSequence, mergePlot } from './plot-merge';
-import { storeSettings } from './settings';
 
 /**
  * Sequences have no gaps, so the messages after a cursor are counted without being cached, less
@@ -53,9 +52,6 @@ export async function storePlots(
     .map((incoming) => mergePlot(cachedById.get(incoming.id), incoming))
     .filter((plot) => hasChanged(cachedById.get(plot.id), plot));
   await writePlots(context, sql, changedPlots);
-  // If the new plot is removed while the device is away, the list gets its former ETag back.
-  if (cachedPlots.length < incomingPlots.length)
-    await storeSettings(context, sql, { plotListEtag: null });
 }
 
 /** Applies `update` to a plot if it is cached. */

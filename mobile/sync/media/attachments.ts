@@ -5,8 +5,9 @@ import { listExcessMediaFiles, upsertMediaFile } from '@/database/media-files';
 import type { OutboxEntry } from '@/database/outbox';
 import { attachmentsRemoved, attachmentsStored } from '@/store/slices/attachments';
 import { mediaResolved } from '@/store/slices/media';
+import { runWithStorageRecovery, writeWithStorageRecovery } from '../cache/storage-recovery';
 import type { ClientContext } from '../context';
-import { deleteFiles, evictMediaFiles, runWithStorageRecovery } from './eviction';
+import { deleteFiles, evictMediaFiles } from './eviction';
 
 type RequiredField = 'plotId' | 'kind' | 'fileName' | 'mimeType';
 export type AttachmentFields = Pick<Attachment, RequiredField> & Partial<Attachment>;
@@ -84,7 +85,7 @@ export function updateAttachments(
   ids: string[],
   changes: Partial<Attachment>,
 ): Promise<void> {
-  return context.database.write(async (sql) => {
+  return writeWithStorageRecovery(context, async (sql) => {
     const attachments = await attachmentsTable.listByIds(sql, ids);
     await storeAttachments(
       context,

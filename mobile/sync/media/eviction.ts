@@ -1,7 +1,6 @@
 import { attachmentsTable } from '@/database/attachments';
 import type { Transaction } from '@/database/connection';
 import { deleteMediaFiles, listMediaFiles, type MediaFile } from '@/database/media-files';
-import { getErrorCode } from '@/services/api-errors';
 import { mediaEvicted } from '@/store/slices/media';
 import type { ClientContext } from '../context';
 
@@ -38,32 +37,4 @@ export async function deleteUnreferencedFiles(context: ClientContext): Promise<v
     context,
     names.filter((name) => !referencedNames.has(name)),
   );
-}
-
-/** Runs `write`. On a full device, empties the media cache to make room and runs it once more. */
-export async function runWithStorageRecovery<Result>(
-  context: ClientContext,
-  write: () => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await write();
-  } catch (error) {
-    if (getErrorCode(error) !== 'deviceStorageFull') throw error;
-    const files = await context.database.read(listMediaFiles);
-    // The files go first, because deleting their rows needs room for the journal.
-    await deleteFiles(
-      context,
-      files.map(({ name }) => name),
-    );
-    await context.database.write((sql) => evictMediaFiles(context, sql, files));
-    return write();
-  }
-}
-
-/** Runs a transaction that stores the user's own work, which takes precedence over cached media. */
-export function writeUserData<Result>(
-  context: ClientContext,
-  task: (sql: Transaction) => Promise<Result>,
-): Promise<Result> {
-  return runWithStorageRecovery(context, () => context.database.write(task));
 }

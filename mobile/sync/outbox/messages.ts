@@ -59,6 +59,9 @@ export async function enqueueMessage(
     replyToTreatmentId: null,
     ...(kind === 'text' &&
       context.getState().drafts[plotId]?.text.trim() === message.text?.trim() && { text: '' }),
-    ...(kind === 'photo' && { photoCaption: '' }),
+    ...(kind === 'photo' && {
+      photoCaption: '',
+      isRetakeDeclined: attachments.some(({ cropCheck }) => cropCheck === 'notCrop'),
+    }),
   });
 }

@@ -42,10 +42,12 @@ export function createCatchUpTask(context: SessionContext): PlotTask {
 
 /** Fetches older pages: of all of a farmer's plots, and of those that an advisor has opened. */
 export function createBackfillTask(context: SessionContext): PlotTask {
+  // Every screen of a plot loads its recommendations, which stay loaded until the app ends.
+  const wasOpened = (plotId: string) => plotId in context.getState().lookups.recommendations;
   return {
     concurrency: 1,
     isDue: (plot) =>
-      (plot.backfillSequence ?? 1) > 1 && (plot.wasOpened || plot.farmerId === context.userId),
+      (plot.backfillSequence ?? 1) > 1 && (plot.farmerId === context.userId || wasOpened(plot.id)),
     async processPlot({ id, backfillSequence }) {
       const query = { before: backfillSequence ?? 1, limit: limits.pageSize };
       const page = await context.api.callRoute('listMessages', { params: { id }, query });

@@ -84,7 +84,7 @@ export async function recoverFromRestore(context: SessionContext, list: PlotList
       cachedPlots.map(({ id }) => id),
     );
     await storePlots(context, sql, list.plots);
-    await storeSettings(context, sql, { epoch: list.epoch, plotListEtag: null });
+    await storeSettings(context, sql, { epoch: list.epoch });
     const snapshot = await readCacheSnapshot(context, sql);
     sql.afterCommit(() => context.dispatch(cacheLoaded(snapshot)));
   });

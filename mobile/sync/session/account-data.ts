@@ -11,8 +11,9 @@ import {
 import { cacheLoaded } from '@/store/slices/cache-actions';
 import { deleteFetchedData } from '../cache/plot-removal';
 import { readCacheSnapshot } from '../cache/snapshot';
+import { writeWithStorageRecovery } from '../cache/storage-recovery';
 import type { ClientContext } from '../context';
-import { deleteUnreferencedFiles, writeUserData } from '../media/eviction';
+import { deleteUnreferencedFiles } from '../media/eviction';
 
 /**
  * Clears the account's rows, files and state, and stores `settings` in their place. The outbox is
@@ -22,7 +23,7 @@ export async function resetAccountData(
   context: ClientContext,
   settings: Partial<Settings> & Pick<Settings, 'outboxOwnerId'>,
 ): Promise<void> {
-  await writeUserData(context, async (sql) => {
+  await writeWithStorageRecovery(context, async (sql) => {
     const { outboxOwnerId } = await readSettings(sql);
     const isOutboxKept = outboxOwnerId !== null && outboxOwnerId === settings.outboxOwnerId;
     if (!isOutboxKept) await outboxTable.deleteAll(sql);

@@ -1,5 +1,6 @@
 import { limits } from '@plotside/contract';
 import { expect, test } from 'vitest';
+import { selectIsStorageFull } from '@/store/connection';
 import {
   saveRecommendationForm,
   selectDraft,
@@ -79,6 +80,7 @@ test('a full database gives a clear error, keeps the draft, and catches up once 
   phone.database.exec('pragma max_page_count = 1');
 
   await technician.sendText(plotId, text);
+  await phone.waitForState(selectIsStorageFull);
   await expect(phone.sendText(plotId, text)).rejects.toEqual({ code: 'deviceStorageFull' });
   expect(selectDraft(phone.state, plotId).text).toBe(text);
   expect(phone.listFeed(plotId)).toEqual([]);
@@ -87,4 +89,5 @@ test('a full database gives a clear error, keeps the draft, and catches up once 
   await phone.sendText(plotId, text);
   await phone.catchUp();
   expect(listTexts(phone.listFeed(plotId))).toEqual([text, text]);
+  expect(selectIsStorageFull(phone.state)).toBe(false);
 });

@@ -77,6 +77,36 @@ test('a missed event is fetched when the next one reveals the gap, and is not ma
   expect(getUnreadCount(phone, plotId)).toBe(2);
 });
 
+test('a missed last event is fetched by the periodic refresh', async () => {
+  const { phone, technician, plotId } = await startConversation({
+    options: { refreshIntervalMs: 200 },
+  });
+  const publish = vi.spyOn(server.context.realtime, 'publishMessage').mockReturnValue();
+  await technician.sendText(plotId, 'Missed');
+  publish.mockRestore();
+  await phone.catchUp();
+  expect(listTexts(phone.listFeed(plotId))).toEqual(['Missed']);
+});
+
+test('a reconnect costs at most 2 KB when the device has followed every event', async () => {
+  const { phone, farmer, technician, plotId } = await startConversation();
+  await farmer.createPlot();
+  await phone.sendText(plotId, 'Report');
+  await phone.catchUp();
+  await technician.sendText(plotId, 'Reply');
+  await phone.catchUp();
+  await phone.runThunk(markPlotRead({ plotId }));
+  await phone.catchUp();
+  await phone.waitForState((state) => state.settings.userEtag);
+  phone.setOnline(false);
+  const priorByteCount = phone.link.byteCount;
+
+  phone.setOnline(true);
+  await phone.catchUp();
+
+  expect(phone.link.byteCount - priorByteCount).toBeLessThanOrEqual(2000);
+});
+
 test('a text sent while 500 messages are being stored makes 501 rows', async () => {
   const { phone, technician, plotId } = await startConversation();
   phone.setOnline(false);
@@ -105,6 +135,20 @@ test("a farmer's new device backfills by itself, and an advisor's once the plot 
   await advisorPhone.openFeed(plot.id);
   await advisorPhone.waitForState((state) => selectIsHistoryComplete(state, plot.id));
   expect(advisorPhone.listFeed(plot.id)[0].text).toBe('Text 1');
+});
+
+test('a feed that a notification opens before its plot is cached fills completely', async () => {
+  const { farmer, technician } = await server.createConversation();
+  const phone = await startPhone(technician);
+  phone.setOnline(false);
+  const { id } = await farmer.createPlot();
+  await sendTexts(farmer, id, 60);
+
+  await phone.openFeed(id);
+  phone.setOnline(true);
+
+  await phone.waitForState((state) => state.plots[id]?.backfillSequence === 1);
+  expect(phone.listFeed(id)).toHaveLength(60);
 });
 
 test('a plot that is read and answered offline stays read after the reconnect', async () => {
