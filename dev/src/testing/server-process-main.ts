@@ -4,6 +4,7 @@ import type { ServerProcessOptions } from './server-process';
 
 const options = JSON.parse(process.argv[2] ?? '') as ServerProcessOptions;
 const standIns = createStandInDependencies(options);
+if (options.isSilent) standIns.logger.level = 'silent';
 const server = await createServer({
   ...standIns,
   settings: { ...standIns.settings, isClusterMode: options.isClusterMode ?? false },

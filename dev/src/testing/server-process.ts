@@ -11,6 +11,8 @@ export interface ServerProcessOptions {
   /** The default is a free port. */
   port?: number;
   isClusterMode?: boolean;
+  /** Turns the server's log off. */
+  isSilent?: boolean;
 }
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

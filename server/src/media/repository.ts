@@ -9,7 +9,7 @@ export function selectVisibleMedia(database: Database, actor: Actor, key: string
     .leftJoin('messages', 'messages.id', 'media.messageId')
     .leftJoin('plots', 'plots.id', 'messages.plotId')
     .where('key', '=', key)
-    .where(({ eb, or }) =>
-      or([eb('messageId', 'is', null).and('uploaderId', '=', actor.id), canViewPlot(actor)]),
+    .where((eb) =>
+      eb.or([eb('messageId', 'is', null).and('uploaderId', '=', actor.id), canViewPlot(actor)]),
     );
 }

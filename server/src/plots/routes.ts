@@ -1,11 +1,14 @@
+import { getPlotListDigest } from '@plotside/contract';
 import { sendConditionalJson } from '../http/conditional-response';
 import type { RouteHandlers } from '../http/route-handlers';
 import { closePlot, createPlot, deletePlot, markPlotRead, reopenPlot, updatePlot } from './service';
 import { listPlots } from './summaries';
 
 export const plotHandlers = {
-  listPlots: async ({ database }, { actor, reply }) =>
-    sendConditionalJson(reply, await listPlots(database, actor)),
+  async listPlots({ database }, { actor, reply }) {
+    const list = await listPlots(database, actor);
+    return sendConditionalJson(reply, list, getPlotListDigest(list));
+  },
   createPlot: (context, { actor, body }) => createPlot(context, actor, body),
   updatePlot: (context, { actor, params, body }) => updatePlot(context, actor, params.id, body),
   deletePlot: (context, { actor, params }) => deletePlot(context, actor, params.id),

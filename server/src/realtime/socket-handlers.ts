@@ -16,6 +16,18 @@ type Acknowledge = (response: MessageAck | ErrorResponse) => void;
 /** Bounds the memory that one socket can occupy with unanswered sends. */
 const MAXIMUM_PENDING_SENDS = 1000;
 
+/** Bounds the memory of a client that does not read. It reconnects and fetches what it missed. */
+export const MAXIMUM_BUFFERED_PACKETS = 5000;
+
+function limitWriteBuffer({ conn: connection }: ClientSocket): void {
+  let bufferedCount = 0;
+  connection.on('flush', () => (bufferedCount = 0));
+  connection.on('packetCreate', () => {
+    bufferedCount += 1;
+    if (bufferedCount > MAXIMUM_BUFFERED_PACKETS) connection.close(true);
+  });
+}
+
 function handleSends(context: ServerContext, socket: ClientSocket): void {
   // A socket's messages are appended one at a time, so that they keep their order.
   let previousSend: Promise<unknown> | undefined;
@@ -69,6 +81,7 @@ export function registerSocketHandlers(io: SocketServer, context: ServerContext)
 
   io.on('connection', (socket) => {
     void socket.join(listActorRooms(socket.data.actor));
+    limitWriteBuffer(socket);
     handleSends(context, socket);
     // A revocation during the handshake found this socket in no room, so the token is checked again.
     authenticateSocket(socket).catch(() => socket.conn.close());

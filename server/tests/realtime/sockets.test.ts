@@ -7,6 +7,7 @@ import { pino } from 'pino';
 import { io } from 'socket.io-client';
 import { afterAll, expect, test } from 'vitest';
 import { createSession } from '../../src/auth/sessions';
+import { MAXIMUM_BUFFERED_PACKETS } from '../../src/realtime/socket-handlers';
 import { MAXIMUM_PACKET_BYTES } from '../../src/realtime/socket-server';
 import { expectRefusal, postRecommendation, recordEvents } from '../support/conversation';
 
@@ -74,6 +75,15 @@ test('a repeated write is published again, for devices that missed the original'
     await recorder.waitForEvent('message:updated', message);
     expect(recorder.listPayloads('message:new')).toEqual([]);
   }
+});
+
+test('a socket with too many unsent events is closed, so that its client catches up', async () => {
+  const { farmer, plot } = await server.createConversation();
+  const disconnection = once(await farmer.connectSocket(), 'disconnect');
+  for (let index = 0; index < 2 * MAXIMUM_BUFFERED_PACKETS; index += 1) {
+    server.context.realtime.publishEvent(plot, 'plot:status', { plotId: plot.id, status: 'open' });
+  }
+  expect((await disconnection)[0]).toBe('transport close');
 });
 
 test("signing out disconnects that session's socket and no other", async () => {
