@@ -15,6 +15,21 @@ export const doseUnits = ['L/ha', 'kg/ha', 'mL/L', 'g/L'] as const;
 export const doseUnitSchema = z.enum(doseUnits);
 export const areaHaSchema = createPositiveDecimalSchema(limits.areaHa);
 
+/** `when` makes it run even if other fields are invalid, so that a form shows all errors at once. */
+export const timingWindowCheck = z.refine<{
+  timingStart?: string | null;
+  timingEnd?: string | null;
+}>(
+  ({ timingStart, timingEnd }) =>
+    typeof timingStart !== 'string' || typeof timingEnd !== 'string' || timingStart <= timingEnd,
+  {
+    path: ['timingEnd'],
+    error: 'Expected timingEnd to be on or after timingStart',
+    params: { rule: 'endBeforeStart' satisfies ValidationRule },
+    when: ({ value }) => typeof value === 'object' && value !== null,
+  },
+);
+
 export const treatmentItemInputSchema = z
   .object({
     product: createRequiredTextSchema(limits.productLength),
@@ -27,11 +42,7 @@ export const treatmentItemInputSchema = z
     harvestIntervalDays: z.int().min(0).max(limits.harvestIntervalDays).nullish(),
     reentryIntervalHours: z.int().min(0).max(limits.reentryIntervalHours).nullish(),
   })
-  .refine(({ timingStart, timingEnd }) => !timingStart || !timingEnd || timingStart <= timingEnd, {
-    path: ['timingEnd'],
-    error: 'Expected timingEnd to be on or after timingStart',
-    params: { rule: 'endBeforeStart' satisfies ValidationRule },
-  });
+  .check(timingWindowCheck);
 
 export const postRecommendationRequestSchema = z.object({
   clientId: clientIdSchema,

@@ -30,6 +30,11 @@ export function ItemPreview({
         treatedAreaHa={area.data}
         plotAreaHa={plotAreaHa}
         tankSizeL={null}
+        tankField={
+          <Text size="label" color="secondary" className="mt-2">
+            {t('item.previewTank')}
+          </Text>
+        }
       />
     </View>
   );

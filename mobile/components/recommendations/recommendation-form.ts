@@ -3,6 +3,7 @@ import {
   decimalTextSchema,
   formatDecimalInput,
   postRecommendationRequestSchema,
+  timingWindowCheck,
   treatmentItemInputSchema,
   type Language,
   type Recommendation,
@@ -29,7 +30,7 @@ const itemFormSchema = z
     harvestIntervalDays: decimalTextSchema.pipe(itemShape.harvestIntervalDays.unwrap()),
     reentryIntervalHours: decimalTextSchema.pipe(itemShape.reentryIntervalHours.unwrap()),
   })
-  .pipe(treatmentItemInputSchema);
+  .check(timingWindowCheck);
 
 export const recommendationFormSchema = z.object({
   diagnosis: requestShape.diagnosis,

@@ -15,7 +15,6 @@ import { selectPlot } from '@/store/plots';
 import { savePreferences, selectTankSizeL } from '@/store/preferences';
 import type { Treatment } from '@/store/recommendations';
 import { AmountRows } from './AmountRows';
-import { isPerHectare } from './amounts';
 
 /** Above the largest trailed sprayers. */
 const MAXIMUM_TANK_SIZE_L = 20_000;
@@ -47,22 +46,20 @@ export function TreatmentAmounts({
   useEffect(() => void dispatch(savePreferences({ tankSizeL })), [dispatch, tankSizeL]);
 
   return (
-    <>
-      <AmountRows
-        item={item}
-        treatedAreaHa={recommendation.treatedAreaHa}
-        plotAreaHa={plotAreaHa}
-        tankSizeL={tankSizeL}
-      />
-      {(!isPerHectare(item.unit) || !!item.waterVolumeLPerHa) && (
+    <AmountRows
+      item={item}
+      treatedAreaHa={recommendation.treatedAreaHa}
+      plotAreaHa={plotAreaHa}
+      tankSizeL={tankSizeL}
+      tankField={
         <FormDecimalField
           control={control}
           name="tankSizeL"
           label={t('tank.label')}
           hint={tankSizeL ? undefined : t('tank.hint')}
-          className="mt-3"
+          className="mt-3 border-t border-divider pt-3"
         />
-      )}
-    </>
+      }
+    />
   );
 }

@@ -9,7 +9,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { formatCalendarDate } from '@/i18n/dates';
 import type { Treatment } from '@/store/recommendations';
 import { isBeforeWindow, isTreatmentOpen } from './treatment-status';
-import { formatRelativeTiming, formatTimingWindow } from './treatment-text';
+import { formatDose, formatRelativeTiming, formatTimingWindow } from './treatment-text';
 import { TreatmentAmounts } from './TreatmentAmounts';
 import { TreatmentStatusBadge } from './TreatmentStatusBadge';
 
@@ -27,13 +27,19 @@ function TreatmentHeading({ treatment }: { treatment: Treatment }) {
         </Text>
         <TreatmentStatusBadge treatment={treatment} />
       </View>
-      {/* At a larger scale, a long dose would wrap between its digits. */}
-      <Text size="display" weight="bold" maxFontSizeMultiplier={1.2} {...textProps}>
-        {formatDecimal(item.dose, language)}
-        <Text size="title" weight="semibold" color="secondary">
-          {`\u00A0${item.unit}`}
+      {recommendation.withdrawnAt ? (
+        <Text size="title" {...textProps}>
+          {formatDose(item)}
         </Text>
-      </Text>
+      ) : (
+        // At a larger scale, a long dose would wrap between its digits.
+        <Text size="display" weight="bold" maxFontSizeMultiplier={1.2}>
+          {formatDecimal(item.dose, language)}
+          <Text size="title" weight="semibold" color="secondary">
+            {`\u00A0${item.unit}`}
+          </Text>
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '@/components/plots/plot-text';
 import { Banner } from '@/components/ui/Banner';
 import { useToday } from '@/hooks/useClock';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectTreatments, type Treatment } from '@/store/recommendations';
+import { selectIsOriginalApplied } from './treatment-selectors';
 import { getTimingStatus, listOpenTreatments, listRecentWithdrawals } from './treatment-status';
 import { formatProductList, formatTimingWindow } from './treatment-text';
 import { useSafetyWarnings } from './useSafetyWarnings';
@@ -16,6 +18,9 @@ export function TreatmentStrip({ plotId }: { plotId: string }) {
   const treatments = useAppSelector((state) => selectTreatments(state, plotId));
   const safetyWarnings = useSafetyWarnings(plotId);
   const [nextTreatment, ...laterTreatments] = listOpenTreatments(treatments, today);
+  const isOriginalApplied = useAppSelector(
+    (state) => !!nextTreatment && selectIsOriginalApplied(state, nextTreatment.recommendation),
+  );
   const withdrawals = listRecentWithdrawals(treatments, today);
   const latestWithdrawal = withdrawals.at(-1);
 
@@ -25,14 +30,15 @@ export function TreatmentStrip({ plotId }: { plotId: string }) {
 
   function describeTreatment({ item, recommendation }: Treatment): string {
     const window = formatTimingWindow(item, today);
-    const parts = [
-      recommendation.replacedRecommendationId && t('strip.corrected'),
+    const timing =
       item.timingStart || item.timingEnd
         ? t(`strip.${getTimingStatus(item, today)}`, { window })
-        : window,
+        : window;
+    return joinDetails(
+      recommendation.replacedRecommendationId && t('strip.corrected'),
+      isOriginalApplied ? t('strip.askFirst') : timing,
       laterTreatments.length > 0 && t('strip.more', { number: laterTreatments.length }),
-    ];
-    return parts.filter(Boolean).join(' · ');
+    );
   }
 
   return (
@@ -59,14 +65,8 @@ export function TreatmentStrip({ plotId }: { plotId: string }) {
           onPress={() => openTreatment(nextTreatment)}
         />
       )}
-      {safetyWarnings.map(({ icon, title, description }) => (
-        <Banner
-          key={icon}
-          tone="brand"
-          icon={icon}
-          title={title}
-          text={description && `· ${description}`}
-        />
+      {safetyWarnings.map((warning) => (
+        <Banner key={warning.icon} tone="brand" {...warning} />
       ))}
     </>
   );

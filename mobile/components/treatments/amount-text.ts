@@ -17,7 +17,7 @@ export interface AmountInputs {
   tankSizeL: number | null;
 }
 
-export interface AmountRow {
+interface AmountRow {
   icon: IconName;
   label: string;
   value: string;
@@ -28,7 +28,7 @@ export interface AmountRow {
 const t = getFixedT(null, 'treatments');
 
 /** "200 mL", or "about 107 mL" for a rounded amount. */
-export function formatQuantity({ value, unit, isExact }: Quantity): string {
+function formatQuantity({ value, unit, isExact }: Quantity): string {
   const amount = formatMeasurement(value, unit);
   return isExact ? amount : t('amounts.approximate', { amount });
 }
@@ -52,13 +52,8 @@ function createTankRow(
   };
 }
 
-/** Lists every amount that the given values determine. */
-export function listAmountRows({
-  item,
-  treatedAreaHa,
-  plotAreaHa,
-  tankSizeL,
-}: AmountInputs): AmountRow[] {
+/** Lists every amount that the given values determine: those for the whole area, and those per tank. */
+export function listAmountRows({ item, treatedAreaHa, plotAreaHa, tankSizeL }: AmountInputs) {
   const { totalProduct, totalWater, fullTank, fullTankCount, partialTank } = calculateAmounts(
     item,
     treatedAreaHa,
@@ -66,11 +61,12 @@ export function listAmountRows({
   );
   const area = treatedAreaHa ? formatMeasurement(treatedAreaHa, 'ha') : '';
   const waterFormula = `${formatWaterVolume(item)} × ${area}`;
-  const rows: AmountRow[] = [];
+  const totalRows: AmountRow[] = [];
+  const tankRows: AmountRow[] = [];
   if (totalProduct) {
     const amount = formatQuantity(totalProduct);
     const tankKey = partialTank ? 'amounts.inTanksAndPart' : 'amounts.inTanks';
-    rows.push({
+    totalRows.push({
       icon: 'beaker-outline',
       label:
         treatedAreaHa === plotAreaHa ? t('amounts.total') : t('amounts.totalForPart', { area }),
@@ -79,16 +75,16 @@ export function listAmountRows({
     });
   }
   if (totalWater) {
-    rows.push({
+    totalRows.push({
       icon: 'water-outline',
       label: t('amounts.water'),
       value: formatQuantity(totalWater),
       note: waterFormula,
     });
   }
-  if (fullTank) rows.push(createTankRow(item, fullTank, 'spray', t('amounts.fullTank')));
+  if (fullTank) tankRows.push(createTankRow(item, fullTank, 'spray', t('amounts.fullTank')));
   if (partialTank) {
-    rows.push(
+    tankRows.push(
       createTankRow(
         item,
         partialTank,
@@ -97,7 +93,7 @@ export function listAmountRows({
       ),
     );
   }
-  return rows;
+  return { totalRows, tankRows };
 }
 
 /** Says which amounts cannot be shown, and which value the advisor would have to give. */

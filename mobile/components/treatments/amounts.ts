@@ -48,10 +48,15 @@ export function isPerHectare(unit: DoseUnit): boolean {
   return unit.endsWith('/ha');
 }
 
+/** Whether the decimal mark could be read as a thousands separator, as in "1.125". */
+function isAmbiguous(value: Big): boolean {
+  return parseDecimal(value.toFixed()).status === 'ambiguous';
+}
+
 /** `dividend / divisor`. Exactness is verified by multiplication, which never rounds. */
-function createQuantity(dividend: Big, divisor: Big.BigSource, unit: Quantity['unit']): Quantity {
+function createQuantity(dividend: Big, divisor: number, unit: Quantity['unit']): Quantity {
   const quotient = dividend.div(divisor);
-  const isExact = quotient.prec(EXACT_DIGITS).times(divisor).eq(dividend);
+  const isExact = quotient.prec(EXACT_DIGITS).times(divisor).eq(dividend) && !isAmbiguous(quotient);
   return {
     value: quotient.prec(isExact ? EXACT_DIGITS : APPROXIMATE_DIGITS).toFixed(),
     unit,
@@ -59,10 +64,7 @@ function createQuantity(dividend: Big, divisor: Big.BigSource, unit: Quantity['u
   };
 }
 
-/**
- * Expresses `dividend / divisor` mL or g, in L or kg from `largeUnitMinimum` up. A result such as
- * 1.125 L stays 1125 mL, because its decimal mark could be read as a thousands separator.
- */
+/** `dividend / divisor` mL or g, in L or kg from `largeUnitMinimum` up. 1.125 L stays 1125 mL. */
 function createProductQuantity(
   dividend: Big,
   divisor: number,
@@ -72,9 +74,8 @@ function createProductQuantity(
   const { large, small } = productUnits[doseUnit];
   const quantity = createQuantity(dividend, divisor, small);
   const largeValue = Decimal(quantity.value).div(SMALL_UNITS_PER_LARGE);
-  const value = largeValue.toFixed();
-  return largeValue.gte(largeUnitMinimum) && parseDecimal(value).status !== 'ambiguous'
-    ? { ...quantity, value, unit: large }
+  return largeValue.gte(largeUnitMinimum) && !isAmbiguous(largeValue)
+    ? { ...quantity, value: largeValue.toFixed(), unit: large }
     : quantity;
 }
 

@@ -44,7 +44,7 @@ export function isBeforeWindow({ timingStart }: TimingWindow, date: string): boo
 
 function getSortKey(item: TimingWindow, today: string): string {
   if (getTimingStatus(item, today) !== 'planned') return `0${item.timingEnd ?? NO_DATE}`;
-  return item.timingStart ? `2${item.timingStart}` : '1';
+  return `1${item.timingStart ?? NO_DATE}`;
 }
 
 /** Whether the item's last date, or else its recommendation, is more than `STALE_AFTER_DAYS` old. */
@@ -54,8 +54,8 @@ function isStale({ item, recommendation }: Treatment, today: string): boolean {
 }
 
 /**
- * Lists the open treatments, next first: overdue and due ones by end date, undated ones, then
- * upcoming ones by start date. Stale ones come last, so that they do not hide the current plan.
+ * Lists the open treatments, next first: overdue and due ones by end date, upcoming ones by start
+ * date, then undated ones. Stale ones come last, so that they do not hide the current plan.
  */
 export function listOpenTreatments(treatments: readonly Treatment[], today: string): Treatment[] {
   const openTreatments = treatments.filter(isTreatmentOpen);

@@ -9,7 +9,6 @@ import { selectAppliedItems } from './treatment-selectors';
 interface SafetyWarning {
   icon: IconName;
   title: string;
-  description?: string;
 }
 
 /** The running harvest and re-entry intervals. They cover the whole plot, never a single item. */
@@ -29,8 +28,10 @@ export function useSafetyWarnings(plotId: string): SafetyWarning[] {
   if (reentry) {
     warnings.push({
       icon: 'hand-back-left-outline',
-      title: t('doNotEnter', { duration: t('hours', { count: reentry.hours }) }),
-      description: t('appliedOn', { date: formatCalendarDate(reentry.completedAt, today) }),
+      title: t('doNotEnter', {
+        duration: t('hours', { count: reentry.hours }),
+        date: formatCalendarDate(reentry.completedAt, today),
+      }),
     });
   }
   return warnings;
