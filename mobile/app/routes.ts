@@ -24,6 +24,7 @@ export type RouteParams = {
   PhotoViewer: { plotId: string; messageId: string; index: number };
   /** With `replacedRecommendationId`, the form writes a correction. */
   WriteRecommendation: { plotId: string; replacedRecommendationId?: string };
+  WithdrawRecommendation: { plotId: string; recommendationId: string };
   Treatment: { plotId: string; treatmentId: string };
 
   Invites: undefined;

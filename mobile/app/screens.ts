@@ -16,6 +16,7 @@ import { ArchivedPlotsScreen } from '@/components/plots/ArchivedPlotsScreen';
 import { PlotDetailsScreen } from '@/components/plots/PlotDetailsScreen';
 import { PlotFormScreen } from '@/components/plots/PlotFormScreen';
 import { PlotsScreen } from '@/components/plots/PlotsScreen';
+import { WithdrawRecommendationScreen } from '@/components/recommendations/WithdrawRecommendationScreen';
 import { WriteRecommendationScreen } from '@/components/recommendations/WriteRecommendationScreen';
 import { PrivacyScreen } from '@/components/settings/PrivacyScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
@@ -41,6 +42,7 @@ const advisorScreens = {
   Invites: InvitesScreen,
   InviteForm: InviteFormScreen,
   WriteRecommendation: WriteRecommendationScreen,
+  WithdrawRecommendation: WithdrawRecommendationScreen,
   ...signedInScreens,
 } satisfies Screens;
 

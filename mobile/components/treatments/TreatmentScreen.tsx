@@ -4,6 +4,7 @@ import { getPlotName } from '@/components/plots/plot-text';
 import { RecommendationNotices } from '@/components/recommendations/RecommendationNotices';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FormHeader } from '@/components/ui/FormHeader';
 import { Header } from '@/components/ui/Header';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Notice } from '@/components/ui/Notice';
@@ -12,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { updateDraft } from '@/store/drafts';
+import { selectDraft, updateDraft } from '@/store/drafts';
 import { selectPlot, type PlotSummary } from '@/store/plots';
 import { selectTreatment, selectUnsentCompletion, type Treatment } from '@/store/recommendations';
 import { selectIsAdvisor } from '@/store/session';
@@ -37,10 +38,14 @@ function TreatmentContent({ plot, treatment }: { plot: PlotSummary; treatment: T
   const safetyWarnings = useSafetyWarnings(plot.id);
   const form = useCompletionForm(plot.id, item.id, goBack);
   const canComplete = !isAdvisor && isTreatmentOpen(treatment);
+  const unsavedNote = item.status === 'planned' && !unsentCompletion && form.note;
+  const draftText = useAppSelector((state) => selectDraft(state, plot.id).text);
 
   function quoteTreatment() {
+    // A typed note would be lost with this screen, so it moves to the composer.
+    const text = [draftText, unsavedNote].filter(Boolean).join('\n');
     void dispatch(
-      updateDraft({ plotId: plot.id, replyToTreatmentId: item.id, replyToMessageId: null }),
+      updateDraft({ plotId: plot.id, text, replyToTreatmentId: item.id, replyToMessageId: null }),
     );
     goBack();
   }
@@ -66,7 +71,7 @@ function TreatmentContent({ plot, treatment }: { plot: PlotSummary; treatment: T
   );
   return (
     <Screen>
-      <Header title={t('title')} subtitle={getPlotName(plot)} />
+      <FormHeader title={t('title')} subtitle={getPlotName(plot)} isDirty={!!unsavedNote} />
       <OfflineBanner isQueueing={canComplete} />
       <ScrollContent footer={footer}>
         {!!recommendation.withdrawnAt && <WithdrawalNotice recommendation={recommendation} />}

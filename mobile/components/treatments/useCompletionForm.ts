@@ -22,7 +22,7 @@ export function useCompletionForm(plotId: string, treatmentId: string, onQueued:
   // `undefined` follows `today` past midnight.
   const [chosenDate, setChosenDate] = useState(previous?.completedAt);
   const completedAt = chosenDate && chosenDate < today ? chosenDate : today;
-  const { control, handleSubmit, formState } = useSchemaForm(completionFormSchema, {
+  const { control, handleSubmit, watch } = useSchemaForm(completionFormSchema, {
     completedNote: previous?.completedNote ?? '',
   });
   const submission = useAsyncAction(
@@ -33,5 +33,12 @@ export function useCompletionForm(plotId: string, treatmentId: string, onQueued:
       onQueued();
     }),
   );
-  return { control, today, completedAt, setChosenDate, hasNote: formState.isDirty, submission };
+  return {
+    control,
+    today,
+    completedAt,
+    setChosenDate,
+    note: watch('completedNote')?.trim(),
+    submission,
+  };
 }
