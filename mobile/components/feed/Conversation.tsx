@@ -49,13 +49,20 @@ export function Conversation({ plot, feed, isActive, isWritable }: ConversationP
     plot.id,
     messages.find(({ id }) => id === messageId)?.key,
   );
-  const unreadRange = useUnreadRange(plot, feed.firstUnreadSequence, isActive && isAtEnd);
+  const { unreadRange, clearUnreadRange } = useUnreadRange(
+    plot,
+    feed.firstUnreadSequence,
+    isActive && isAtEnd,
+  );
   const rows = useMemo(
     () => buildFeedRows(messages, { userId, hasOlder, unreadRange, highlightedKey }),
     [messages, userId, hasOlder, unreadRange, highlightedKey],
   );
 
-  useQueuedMessageEffect(plot.id, showLatest);
+  useQueuedMessageEffect(plot.id, () => {
+    clearUnreadRange();
+    void showLatest();
+  });
   useEffect(() => {
     if (!messageId) return;
     void showMessage(messageId);

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { createContext, use, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '@/components/ui/Dialog';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToast } from '@/components/ui/Toast';
@@ -71,10 +71,6 @@ export function MessageActionsProvider({
     closeOverlay();
     if (await setStringAsync(text)) showToast(t('actions.copied'));
   }, showToast);
-  const deletion = useAsyncAction((messageId: string) => {
-    closeOverlay();
-    return dispatch(deleteUnsentMessage(messageId)).unwrap();
-  }, showToast);
 
   const copyableText = message && getCopyableText(message, today);
   const isDeletable = message?.localStatus === 'queued' || message?.localStatus === 'failed';
@@ -109,17 +105,14 @@ export function MessageActionsProvider({
         </Sheet>
       )}
       {isDeletable && overlay?.type === 'deletion' && (
-        <Dialog
-          isOpen
+        <ConfirmDialog
+          isDestructive
           icon="trash-can-outline"
           title={t('actions.deleteTitle')}
           description={t('actions.deleteDescription')}
           onClose={closeOverlay}
-          action={{
-            label: t('common:delete'),
-            variant: 'destructive',
-            onPress: () => deletion.run(message.id),
-          }}
+          confirmLabel={t('common:delete')}
+          onConfirm={() => dispatch(deleteUnsentMessage(message.id)).unwrap()}
         />
       )}
     </MessageActionsContext>

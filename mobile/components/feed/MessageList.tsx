@@ -14,6 +14,8 @@ import type { ScrollTarget } from './useScrollTarget';
 /** The next page is read while this many screens of messages remain. */
 const PAGING_THRESHOLD = 1;
 const CONTENT_POSITION = { startRenderingFromBottom: true };
+/** FlashList opens at the top of the last row, which may be taller than the list. Scroll views clamp. */
+const PAST_THE_END = { viewOffset: 100_000 };
 
 interface MessageListProps {
   plot: PlotSummary;
@@ -65,7 +67,7 @@ export function MessageList({
   const initialTarget = useRef(target);
   const targetIndex = findTargetIndex(rows, target);
   const readMarkingProps = useReadMarking(plot.id, isActive, feed.isIncomplete);
-  const { scrollProps, scrollToEnd, stopFollowing } = useAutoScroll({
+  const { scrollProps, scrollToEnd, scrollToRow } = useAutoScroll({
     listRef,
     rows,
     hasNewer: feed.hasNewer,
@@ -75,9 +77,8 @@ export function MessageList({
   });
 
   const scrollToTarget = useEffectEvent(() => {
-    if (targetIndex === undefined) return scrollToEnd();
-    stopFollowing();
-    void listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.2 });
+    if (targetIndex === undefined) scrollToEnd();
+    else void scrollToRow(targetIndex);
   });
   useEffect(() => {
     if (target !== initialTarget.current) scrollToTarget();
@@ -93,6 +94,7 @@ export function MessageList({
       keyExtractor={getRowKey}
       getItemType={getRowType}
       initialScrollIndex={targetIndex}
+      initialScrollIndexParams={targetIndex === undefined ? PAST_THE_END : undefined}
       maintainVisibleContentPosition={CONTENT_POSITION}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}

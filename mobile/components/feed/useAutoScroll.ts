@@ -5,6 +5,8 @@ import { findFirstUnreadIndex, type FeedRow } from './feed-rows';
 
 /** Within this distance of the end, the reader is at the latest message. */
 const END_THRESHOLD_PX = 48;
+/** The space above a row that was scrolled to. */
+const TARGET_MARGIN_PX = 64;
 
 interface AutoScrollOptions {
   listRef: RefObject<FlashListRef<FeedRow> | null>;
@@ -30,11 +32,13 @@ export function useAutoScroll({
 }: AutoScrollOptions) {
   const metrics = useRef({ offset: 0, contentHeight: 0, viewportHeight: 0 }).current;
   const isFollowing = useRef(isInitiallyAtEnd);
+  /** FlashList measures the rows on the way before it moves, while the reader is still at the end. */
+  const isJumping = useRef(false);
   /** Messages up to this sequence were skipped on request, so they do not stop the scroll. */
   const skippedSequence = useRef(isInitiallyAtEnd ? getLastSequence(rows) : 0);
 
   function setFollowing(shouldFollow: boolean) {
-    isFollowing.current = shouldFollow;
+    isFollowing.current = shouldFollow && !isJumping.current;
     onAtEndChange(shouldFollow);
   }
 
@@ -53,8 +57,15 @@ export function useAutoScroll({
   }
 
   return {
-    stopFollowing: () => void (isFollowing.current = getEndOffset() === 0),
+    async scrollToRow(index: number) {
+      isFollowing.current = false;
+      isJumping.current = true;
+      await listRef.current?.scrollToIndex({ index, viewOffset: -TARGET_MARGIN_PX });
+      isJumping.current = false;
+      setFollowing(isFollowing.current || isAtEnd());
+    },
     scrollToEnd() {
+      isJumping.current = false;
       skippedSequence.current = getLastSequence(rows);
       setFollowing(true);
       handleResize();
