@@ -4,8 +4,12 @@ import { TextInput, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { extractOtp } from './otp-text';
 
-/** iOS sends no touches to a view under 0.01, which would disable the paste menu. */
-const INPUT_OPACITY = 0.02;
+const hiddenInputStyle = {
+  // iOS sends no touches to a view under 0.01, which would disable the paste menu.
+  opacity: 0.02,
+  // A tap then always lands after the text, which keeps the caret at the end.
+  fontSize: 1,
+};
 
 interface CodeFieldProps {
   value: string;
@@ -38,7 +42,7 @@ export function CodeField({ value, onChange }: CodeFieldProps) {
         value={value}
         onChangeText={(text) => onChange(extractOtp(text))}
         className="absolute inset-0 text-transparent outline-none"
-        style={{ opacity: INPUT_OPACITY }}
+        style={hiddenInputStyle}
       />
     </View>
   );

@@ -47,6 +47,7 @@ export function ContactField({ input, isOwnContact, hint, onSubmit }: ContactFie
         value={input.text}
         inputMode={inputMode}
         autoComplete={isOwnContact ? inputMode : 'off'}
+        enterKeyHint={onSubmit ? 'send' : 'done'}
         autoCapitalize="none"
         autoCorrect={false}
         onChangeText={(text) => updateValues({ [channel]: text })}

@@ -2,11 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { HistoryTab, ScreenProps } from '@/app/routes';
+import type { ScreenProps } from '@/app/routes';
 import { MissingPlot } from '@/components/feed/MissingPlot';
 import { getPlotName } from '@/components/plots/plot-text';
 import { Banner } from '@/components/ui/Banner';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
@@ -20,8 +19,7 @@ import type { FeedMessage } from '@/store/feed';
 import { selectPlot } from '@/store/plots';
 import type { Treatment } from '@/store/recommendations';
 import { MessageHistoryCard, TreatmentHistoryCard } from './HistoryCards';
-
-const TABS: HistoryTab[] = ['reports', 'recommendations', 'treatments'];
+import { HistoryTabs } from './HistoryTabs';
 
 function HistoryList({
   navigation,
@@ -66,23 +64,20 @@ function HistoryList({
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={tab === 'reports' ? history.loadMoreReports : undefined}
         ListHeaderComponent={
-          <View className="gap-3 px-4 pb-4 pt-2">
-            <ChipGroup
-              label={t('filter')}
-              options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-              value={tab}
-              onChange={setTab}
-            />
-            <OptionField<string | null>
-              label={t('season')}
-              options={[null, ...history.seasons].map((value) => ({
-                value,
-                label: value ?? t('allSeasons'),
-              }))}
-              value={season}
-              onChange={setSeason}
-            />
-          </View>
+          <>
+            <HistoryTabs value={tab} onChange={setTab} />
+            <View className="p-4">
+              <OptionField<string | null>
+                label={t('season')}
+                options={[null, ...history.seasons].map((value) => ({
+                  value,
+                  label: value ?? t('allSeasons'),
+                }))}
+                value={season}
+                onChange={setSeason}
+              />
+            </View>
+          </>
         }
         ListEmptyComponent={renderPlaceholder()}
       />

@@ -54,6 +54,7 @@ export function CurrentLocationButton({
       <Button
         isCompact
         variant="secondary"
+        className="max-w-full grow"
         icon="crosshairs-gps"
         label={t('location.useCurrent')}
         isPending={locate.isPending}

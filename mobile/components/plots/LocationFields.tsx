@@ -13,7 +13,8 @@ import { PinPreview, usePinMap } from './PinPreview';
 import { formatPinInput, parsePin, type PlotForm } from './plot-form';
 
 /** Sets the plot's pin from the device's location, the map, or typed coordinates. */
-export function LocationFields({ form: { control, setValue, clearErrors } }: { form: PlotForm }) {
+export function LocationFields({ form }: { form: PlotForm }) {
+  const { control, getValues, setValue, clearErrors } = form;
   const { t } = useTranslation(['plots', 'common']);
   const platform = usePlatform();
   const hasMap = usePinMap() !== null;
@@ -32,6 +33,8 @@ export function LocationFields({ form: { control, setValue, clearErrors } }: { f
     setProblem(undefined);
   };
   const applyResult = (result: LocationResult) => {
+    // A slow reading must not replace a pin that was set while it ran.
+    if (getValues('lat') !== lat || getValues('lng') !== lng) return;
     if (result.pin) setCoordinates(formatPinInput(result.pin));
     setAreFieldsShown(true);
     setProblem(result.problem);
@@ -41,16 +44,19 @@ export function LocationFields({ form: { control, setValue, clearErrors } }: { f
     <FieldFrame label={t('location.label')}>
       <View className="gap-2">
         <PinPreview pin={pin} />
-        <CurrentLocationButton onResult={applyResult} />
-        {hasMap && (
-          <Button
-            isCompact
-            variant="secondary"
-            icon="map-marker-outline"
-            label={t('location.chooseOnMap')}
-            onPress={() => setIsPicking(true)}
-          />
-        )}
+        <View className="flex-row flex-wrap gap-2">
+          <CurrentLocationButton onResult={applyResult} />
+          {hasMap && (
+            <Button
+              isCompact
+              variant="secondary"
+              icon="map-marker-outline"
+              className="max-w-full grow"
+              label={t('location.chooseOnMap')}
+              onPress={() => setIsPicking(true)}
+            />
+          )}
+        </View>
         {problem && (
           <Notice
             tone="warning"

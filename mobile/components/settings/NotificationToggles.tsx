@@ -17,6 +17,13 @@ const toggleIcons = {
   plotClosed: 'lock-outline',
 } as const;
 
+const switchColors = {
+  trackColor: { true: colors['brand-start'], false: colors.outline },
+  thumbColor: colors.white,
+  // react-native-web ignores `thumbColor` while the switch is on.
+  activeThumbColor: colors.white,
+};
+
 interface ToggleProps {
   name: keyof NotificationSettings;
   label: string;
@@ -40,13 +47,7 @@ function NotificationToggle({ name, label, user }: ToggleProps) {
         <ListRow
           icon={toggleIcons[name]}
           label={label}
-          trailing={
-            <Switch
-              value={value}
-              thumbColor={colors.white}
-              trackColor={{ true: colors['brand-start'], false: colors.outline }}
-            />
-          }
+          trailing={<Switch value={value} {...switchColors} />}
         />
       </View>
     </Touchable>

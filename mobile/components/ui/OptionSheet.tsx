@@ -30,7 +30,11 @@ export function OptionSheet<Value extends string | null>({
           label={option.label}
           description={option.description}
           trailing={
-            option.value === value && <Icon name="check" color="link" label={t('selected')} />
+            option.value === value ? (
+              <Icon name="radiobox-marked" color="link" label={t('selected')} />
+            ) : (
+              <Icon name="radiobox-blank" color="secondary" />
+            )
           }
           onPress={() => onChange(option.value)}
         />
