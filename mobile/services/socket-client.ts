@@ -1,7 +1,9 @@
 import {
   errorResponseSchema,
   type ClientToServerEvents,
+  type ErrorResponse,
   type Message,
+  type MessageAck,
   type SendMessageRequest,
   type ServerToClientEvents,
 } from '@plotside/contract';
@@ -37,7 +39,7 @@ export async function emitMessage(
 ): Promise<Message> {
   // A disconnected socket would buffer the event and send it outside the outbox's order.
   if (!socket.connected) throw new LocalError('offline', 'The socket is disconnected');
-  const response = await socket
+  const response = (await socket
     .timeout(ackTimeoutMs)
     .emitWithAck('message:send', request)
     .catch(() => {
@@ -45,7 +47,7 @@ export async function emitMessage(
         socket.connected ? 'timeout' : 'offline',
         `No ack for clientId ${request.clientId}`,
       );
-    });
+    })) as MessageAck | ErrorResponse;
   if ('error' in response) throw createApiError(response);
   return response.message;
 }

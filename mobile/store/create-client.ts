@@ -69,7 +69,8 @@ function startStoreEffects(context: ClientContext): void {
   );
   observeState(
     context,
-    (state) => state.connection.socketStatus === 'connected',
+    ({ connection, settings }) =>
+      settings.user ? connection.socketStatus === 'connected' : connection.hasNetwork,
     (isConnected) => isConnected && dispatch(baseApi.internalActions.onOnline()),
   );
 }

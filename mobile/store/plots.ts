@@ -9,6 +9,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { outboxTable } from '@/database/outbox';
 import { plotsTable } from '@/database/plots';
 import { ignoreErrorCode, LocalError } from '@/services/api-errors';
+import { compareByActivity } from '@/sync/cache/plot-merge';
 import { removePlots } from '@/sync/cache/plot-removal';
 import { storePlots } from '@/sync/cache/plots';
 import type { SessionContext } from '@/sync/context';
@@ -52,7 +53,7 @@ export const selectPlots = createSelector(
       .sort(
         (first, second) =>
           Math.sign(second.unreadCount) - Math.sign(first.unreadCount) ||
-          Date.parse(second.lastActivityAt) - Date.parse(first.lastActivityAt),
+          compareByActivity(first, second),
       ),
 );
 

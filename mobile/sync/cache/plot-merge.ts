@@ -5,6 +5,14 @@ export function getLastSequence(plot: Pick<Plot, 'lastMessage'>): number {
   return plot.lastMessage?.sequence ?? 0;
 }
 
+/** Sorts the most recently active plot first. Instants in UTC sort as text. */
+export function compareByActivity(first: Plot, second: Plot): number {
+  return (
+    Number(first.lastActivityAt < second.lastActivityAt) -
+    Number(first.lastActivityAt > second.lastActivityAt)
+  );
+}
+
 /** The state of a new plot, whose feed is empty. */
 export function createCachedPlot(details: PlotDetails): CachedPlot {
   return {

@@ -1,5 +1,6 @@
 import type { CachedPlot } from '@/database/plots';
 import { getErrorCode } from '@/services/api-errors';
+import { compareByActivity } from '../cache/plot-merge';
 import { removePlots } from '../cache/plot-removal';
 import type { SessionContext } from '../context';
 import { RetryingJob } from './retrying-job';
@@ -21,8 +22,7 @@ function listDuePlots({ getState }: SessionContext, isDue: PlotTask['isDue']): C
     .filter(isDue)
     .sort(
       (first, second) =>
-        getPriority(second) - getPriority(first) ||
-        Date.parse(second.lastActivityAt) - Date.parse(first.lastActivityAt),
+        getPriority(second) - getPriority(first) || compareByActivity(first, second),
     );
 }
 

@@ -7,6 +7,7 @@ import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest';
 import { openFeed, selectFeed } from '@/store/feed';
 import { sendText } from '@/store/messages';
 import { addDraftPhoto, sendDraftPhotos } from '@/store/photos';
+import { selectPlot } from '@/store/plots';
 import { sendVoiceNote } from '@/store/voice';
 
 export const FAST_RETRIES = {
@@ -104,6 +105,8 @@ export async function listServerMessages(account, plotId) {
   const request = { params: { id: plotId }, query: { limit: 200 } };
   return (await account.callRoute('listMessages', request)).messages;
 }
+
+export const getUnreadCount = (phone, plotId) => selectPlot(phone.state, plotId).unreadCount;
 
 export const listTexts = (messages) => messages.map(({ text, kind }) => text ?? kind);
 
