@@ -62,7 +62,6 @@ function PlotEditor({ plot }: { plot?: PlotSummary }) {
           control={control}
           name="name"
           label={t('form.name')}
-          placeholder={t('form.namePlaceholder')}
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('crop')}
         />

@@ -45,7 +45,12 @@ export function ProfileCard({ user }: { user: User }) {
       <Card className="flex-row items-center gap-3" onPress={() => setIsEditing(true)}>
         <Avatar name={user.name} />
         <View className="flex-1">
-          <Text weight="semibold">{user.name}</Text>
+          <View className="flex-row gap-2">
+            <Text weight="semibold" className="flex-1">
+              {user.name}
+            </Text>
+            <Icon name="pencil-outline" color="secondary" label={t('changeName')} />
+          </View>
           <Text size="label" color="secondary">
             {getContactText(user)}
           </Text>
@@ -53,7 +58,6 @@ export function ProfileCard({ user }: { user: User }) {
             {joinDetails(roleName, user.cooperativeName)}
           </Text>
         </View>
-        <Icon name="pencil-outline" color="secondary" label={t('changeName')} />
       </Card>
       {isEditing && <NameDialog name={user.name} onClose={() => setIsEditing(false)} />}
     </>

@@ -1,11 +1,8 @@
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { tones, type Tone } from './theme';
+import { FIXED_TEXT_MAXIMUM_SCALE, tones, type Tone } from './theme';
 import { Touchable } from './Touchable';
-
-/** Banners do not scroll, so at larger scales several of them would cover a small screen. */
-const MAXIMUM_FONT_SCALE = 1.3;
 
 interface BannerProps {
   tone: Tone;
@@ -26,7 +23,7 @@ export function Banner({ tone, icon, title, text, onPress }: BannerProps) {
       <Text
         size="label"
         color={color}
-        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+        maxFontSizeMultiplier={FIXED_TEXT_MAXIMUM_SCALE}
         className="flex-1"
       >
         {!!title && (

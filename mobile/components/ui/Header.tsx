@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGoBack } from '@/hooks/useGoBack';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
+import { FIXED_TEXT_MAXIMUM_SCALE } from './theme';
 import { Touchable } from './Touchable';
 
 export interface HeaderProps {
@@ -19,6 +20,10 @@ interface DetailHeaderProps extends HeaderProps {
   onTitlePress?: () => void;
 }
 
+function HeaderText(props: TextProps) {
+  return <Text maxFontSizeMultiplier={FIXED_TEXT_MAXIMUM_SCALE} {...props} />;
+}
+
 /** The header of a detail screen: a back button, a centered title and an optional action. */
 export function Header({ title, subtitle, action, onBack, onTitlePress }: DetailHeaderProps) {
   const { t } = useTranslation();
@@ -26,13 +31,19 @@ export function Header({ title, subtitle, action, onBack, onTitlePress }: Detail
   const titleClass = 'min-h-touch flex-1 justify-center';
   const titles = (
     <>
-      <Text role="heading" size="title" weight="semibold" numberOfLines={2} className="text-center">
+      <HeaderText
+        role="heading"
+        size="title"
+        weight="semibold"
+        numberOfLines={2}
+        className="text-center"
+      >
         {title}
-      </Text>
+      </HeaderText>
       {!!subtitle && (
-        <Text size="label" color="secondary" numberOfLines={1} className="text-center">
+        <HeaderText size="label" color="secondary" numberOfLines={1} className="text-center">
           {subtitle}
-        </Text>
+        </HeaderText>
       )}
     </>
   );
@@ -60,13 +71,13 @@ export function TabHeader({ title, subtitle, action }: HeaderProps) {
   return (
     <View className="min-h-header flex-row items-center gap-3 bg-white px-5 py-3">
       <View className="flex-1">
-        <Text role="heading" size="heading" weight="bold">
+        <HeaderText role="heading" size="heading" weight="bold">
           {title}
-        </Text>
+        </HeaderText>
         {!!subtitle && (
-          <Text size="label" color="secondary" numberOfLines={2}>
+          <HeaderText size="label" color="secondary" numberOfLines={2}>
             {subtitle}
-          </Text>
+          </HeaderText>
         )}
       </View>
       {action}

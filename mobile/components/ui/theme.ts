@@ -31,3 +31,6 @@ export const shadows = {
   card: { boxShadow: '0 1px 2px rgba(33, 32, 43, 0.08)' },
   raised: { boxShadow: '0 0 12px rgba(33, 32, 43, 0.14)' },
 } as const;
+
+/** Headers and banners do not scroll, so at larger text sizes they would cover a small screen. */
+export const FIXED_TEXT_MAXIMUM_SCALE = 1.3;
