@@ -46,6 +46,9 @@ export async function openBrowserPhone(
     `if (location.protocol === 'http:') localStorage.apiUrl = '${server.url}'`,
   );
 
+  // NetInfo prefers this API to the online event, but a page that loaded offline gets no change from it.
+  await context.addInitScript('delete Navigator.prototype.connection');
+
   // Chromium's offline mode leaves open WebSockets connected, so they are routed and closed here.
   let isOnline = true;
   const openSockets: WebSocketRoute[] = [];
@@ -54,7 +57,7 @@ export async function openBrowserPhone(
     else await socket.close();
   });
   // A running preview must not reload the page when a source file changes.
-  await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
+  await context.routeWebSocket(/\/(hot|message|expo-dev-plugins\/broadcast)$/, () => undefined);
 
   const page = await context.newPage();
   const consoleProblems = collectConsoleProblems(page);
