@@ -147,13 +147,9 @@ test('unsent messages of a plot that was deleted elsewhere can go to another plo
   await phone.setOnline(false);
   await sendText(page, 'Worms in the whorl');
   await farmer.callRoute('deletePlot', { params: { id: plot.id } });
-  // The app creates the plot again by itself, unless the server refuses that.
-  await page.route('**/plots', (route) =>
-    route.continue(route.request().method() === 'POST' ? { postData: {} } : {}),
-  );
   await phone.setOnline(true);
 
-  await page.getByRole('button', { name: 'This plot could not be saved' }).click();
+  await page.getByRole('button', { name: 'This plot is no longer available' }).click();
   await expect(getComposer(page)).toBeHidden();
   await getButton(page, 'Send the messages to River terrace').click();
   await expect(page.getByRole('heading', { name: 'River terrace' })).toBeVisible();

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getFarmerName } from '@/components/plots/plot-text';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { FIXED_TEXT_MAXIMUM_SCALE } from '@/components/ui/theme';
 import { useToast } from '@/components/ui/Toast';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -28,7 +29,8 @@ export function AdvisorActions({
         icon="clipboard-edit-outline"
         label={t('advisor.writeRecommendation')}
         onPress={() => navigation.navigate('WriteRecommendation', { plotId: plot.id })}
-        className="max-w-full grow-[4]"
+        maxFontSizeMultiplier={FIXED_TEXT_MAXIMUM_SCALE}
+        className="grow-[20] basis-44"
       />
       <Button
         isCompact
@@ -36,6 +38,7 @@ export function AdvisorActions({
         label={t(isOpen ? 'advisor.close' : 'advisor.reopen')}
         isPending={reopen.isPending}
         onPress={isOpen ? onClosePlot : reopen.run}
+        maxFontSizeMultiplier={FIXED_TEXT_MAXIMUM_SCALE}
         className="grow"
       />
     </View>

@@ -93,6 +93,7 @@ export function Conversation({ plot, feed, isActive, isWritable }: ConversationP
           rows={rows}
           target={target}
           isActive={isActive}
+          isAtEnd={isAtEnd}
           onAtEndChange={setIsAtEnd}
         />
         {isIncomplete && !isOffline && <LoadingBadge />}

@@ -17,7 +17,7 @@ export function FailureActions({ message: { id, failureCode } }: { message: Feed
   const { confirmDeletion } = useMessageActions();
   const retry = useAsyncAction(() => dispatch(retryMessage(id)).unwrap(), useToast());
   return (
-    <View className="max-w-[85%] gap-1.5 self-end py-1">
+    <View className="gap-1.5 py-1 pl-10">
       <Text size="label" color="error" className="text-right">
         {t('failureReason', { reason: translateError({ code: failureCode ?? 'unexpected' }) })}
       </Text>

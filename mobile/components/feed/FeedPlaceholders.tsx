@@ -28,7 +28,7 @@ export function LoadingBadge() {
   const { t } = useTranslation();
   return (
     <View
-      className="pointer-events-none absolute top-2 self-center rounded-full bg-white p-2"
+      className="pointer-events-none absolute right-3 top-2 rounded-full bg-white p-2"
       style={shadows.raised}
     >
       <ActivityIndicator aria-label={t('loading')} color={colors.link} />

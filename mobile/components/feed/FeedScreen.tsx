@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import type { ScreenProps } from '@/app/routes';
 import { Composer } from '@/components/composer/Composer';
@@ -19,6 +19,9 @@ import { FeedSkeleton } from './FeedPlaceholders';
 import { MissingPlot } from './MissingPlot';
 import { useFeed } from './useFeed';
 
+/** With large text, several banners would otherwise push the messages and the composer off the screen. */
+const BANNERS_STYLE = { flexGrow: 0, maxHeight: '32%' } as const;
+
 function PlotFeed({ plot, messageId }: { plot: PlotSummary; messageId?: string }) {
   const { feed, errorMessage, retry } = useFeed(plot.id, messageId);
   const isAdvisor = useAppSelector(selectIsAdvisor);
@@ -36,8 +39,14 @@ function PlotFeed({ plot, messageId }: { plot: PlotSummary; messageId?: string }
     // It compares its frame within its parent to the window, so that parent must be `Screen`.
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <FeedHeader plot={plot} />
-      <FeedBanners plot={plot} isWritable={isWritable} />
-      {!isKeyboardVisible && <TreatmentStrip plotId={plot.id} />}
+      <ScrollView
+        style={BANNERS_STYLE}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        {!isKeyboardVisible && <TreatmentStrip plotId={plot.id} />}
+        <FeedBanners plot={plot} isWritable={isWritable} />
+      </ScrollView>
       <View className="flex-1 bg-feed">
         {feed && (
           <Conversation plot={plot} feed={feed} isActive={isActive} isWritable={isWritable} />

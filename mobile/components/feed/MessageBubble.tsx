@@ -8,6 +8,7 @@ import { VoiceNote } from '@/components/voice/VoiceNote';
 import { formatTime } from '@/i18n/dates';
 import type { FeedMessage } from '@/store/feed';
 import type { MessageRowData } from './feed-rows';
+import { LinkedText } from './LinkedText';
 import { LongPressArea } from './LongPressArea';
 import { useMessageActions } from './MessageActions';
 import { MessageFooter } from './MessageFooter';
@@ -60,12 +61,9 @@ export function MessageBubble({ row: { message, isOwn, isGroupStart } }: { row: 
         </View>
       )}
       {(kind !== 'voice' || !!text) && (
-        // The footer shares the line of a short text, and wraps below a long one.
-        <View className="flex-row flex-wrap items-end justify-end gap-x-2 px-2 py-0.5">
+        <View className="px-2 py-0.5">
           {!!text && (
-            <Text className="max-w-full grow" {...accessibilityProps}>
-              {text}
-            </Text>
+            <LinkedText text={text} onLinkLongPress={handleLongPress} {...accessibilityProps} />
           )}
           {footer}
         </View>

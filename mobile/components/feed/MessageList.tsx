@@ -2,14 +2,15 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '@/hooks/useStore';
-import { loadNewerMessages, loadOlderMessages, type Feed } from '@/store/feed';
+import { loadNewerMessages, loadOlderMessages, markPlotRead, type Feed } from '@/store/feed';
 import type { PlotSummary } from '@/store/plots';
 import { DayDivider, SeasonDivider, UnreadDivider } from './Dividers';
 import type { FeedRow } from './feed-rows';
+import { FloatingDate } from './FloatingDate';
 import { MessageRow } from './MessageRow';
 import { useAutoScroll } from './useAutoScroll';
-import { useReadMarking } from './useReadMarking';
 import type { ScrollTarget } from './useScrollTarget';
+import { useVisibleRows } from './useVisibleRows';
 
 /** The next page is read while this many screens of messages remain. */
 const PAGING_THRESHOLD = 1;
@@ -24,6 +25,7 @@ interface MessageListProps {
   target: ScrollTarget;
   /** Whether the reader can see the list. */
   isActive: boolean;
+  isAtEnd: boolean;
   onAtEndChange: (isAtEnd: boolean) => void;
 }
 
@@ -59,6 +61,7 @@ export function MessageList({
   rows,
   target,
   isActive,
+  isAtEnd,
   onAtEndChange,
 }: MessageListProps) {
   const { t } = useTranslation('feed');
@@ -66,12 +69,13 @@ export function MessageList({
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   const initialTarget = useRef(target);
   const targetIndex = findTargetIndex(rows, target);
-  const readMarkingProps = useReadMarking(plot.id, isActive, feed.isIncomplete);
+  const { topRow, reachedSequence, viewabilityProps } = useVisibleRows();
   const { scrollProps, scrollToEnd, scrollToRow } = useAutoScroll({
     listRef,
     rows,
     hasNewer: feed.hasNewer,
     readSequence: plot.readSequence,
+    isActive,
     isInitiallyAtEnd: targetIndex === undefined,
     onAtEndChange,
   });
@@ -84,26 +88,36 @@ export function MessageList({
     if (target !== initialTarget.current) scrollToTarget();
   }, [target]);
 
+  // The cursor stops at a message that is not cached, so it advances again when `isIncomplete` changes.
+  useEffect(() => {
+    if (isActive) void dispatch(markPlotRead({ plotId: plot.id, sequence: reachedSequence }));
+  }, [dispatch, plot.id, reachedSequence, isActive, feed.isIncomplete]);
+
   return (
-    <FlashList
-      ref={listRef}
-      role="list"
-      aria-label={t('messages')}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={getRowKey}
-      getItemType={getRowType}
-      initialScrollIndex={targetIndex}
-      initialScrollIndexParams={targetIndex === undefined ? PAST_THE_END : undefined}
-      maintainVisibleContentPosition={CONTENT_POSITION}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      onStartReachedThreshold={PAGING_THRESHOLD}
-      onEndReachedThreshold={PAGING_THRESHOLD}
-      onStartReached={feed.hasOlder ? () => void dispatch(loadOlderMessages(plot.id)) : null}
-      onEndReached={feed.hasNewer ? () => void dispatch(loadNewerMessages(plot.id)) : null}
-      {...scrollProps}
-      {...readMarkingProps}
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        role="list"
+        aria-label={t('messages')}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        initialScrollIndex={targetIndex}
+        initialScrollIndexParams={targetIndex === undefined ? PAST_THE_END : undefined}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onStartReachedThreshold={PAGING_THRESHOLD}
+        onEndReachedThreshold={PAGING_THRESHOLD}
+        onStartReached={feed.hasOlder ? () => void dispatch(loadOlderMessages(plot.id)) : null}
+        onEndReached={feed.hasNewer ? () => void dispatch(loadNewerMessages(plot.id)) : null}
+        {...scrollProps}
+        {...viewabilityProps}
+      />
+      {!isAtEnd && topRow?.type === 'message' && (
+        <FloatingDate createdAt={topRow.message.createdAt} />
+      )}
+    </>
   );
 }

@@ -31,7 +31,7 @@ function QuoteFrame({ title, thumbnail, surfaceClass, children }: QuoteFrameProp
       className={`min-h-touch min-w-36 flex-row items-center overflow-hidden rounded-xl ${surfaceClass}`}
     >
       <View className="w-1 self-stretch bg-brand-start" />
-      <View className="shrink grow px-2 py-1.5">
+      <View className="mr-auto shrink px-2 py-1.5">
         <Text size="label" weight="semibold" numberOfLines={2}>
           {title}
         </Text>

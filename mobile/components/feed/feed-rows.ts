@@ -115,3 +115,10 @@ export function findFirstUnreadIndex(rows: readonly FeedRow[], sequence: number)
   while (index > 0 && rows[index - 1]?.type !== 'message') index -= 1;
   return index;
 }
+
+export function getLastSequence(rows: readonly FeedRow[]): number {
+  return rows.reduce(
+    (last, row) => (row.type === 'message' ? Math.max(last, row.message.sequence) : last),
+    0,
+  );
+}

@@ -39,3 +39,8 @@ export function getCopyableText(
   );
   return [recommendation.diagnosis, ...itemLines].join('\n');
 }
+
+/** Splits `text` so that the odd indexes hold its http(s) URLs, without trailing punctuation. */
+export function splitAtLinks(text: string): string[] {
+  return text.split(/(https?:\/\/\S*[^\s.,;:!?)"'>])/);
+}

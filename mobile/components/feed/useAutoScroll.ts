@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import { findFirstUnreadIndex, type FeedRow } from './feed-rows';
+import { findFirstUnreadIndex, getLastSequence, type FeedRow } from './feed-rows';
 
 /** Within this distance of the end, the reader is at the latest message. */
 const END_THRESHOLD_PX = 48;
@@ -13,6 +13,7 @@ interface AutoScrollOptions {
   rows: readonly FeedRow[];
   hasNewer: boolean;
   readSequence: number;
+  isActive: boolean;
   isInitiallyAtEnd: boolean;
   onAtEndChange: (isAtEnd: boolean) => void;
 }
@@ -27,6 +28,7 @@ export function useAutoScroll({
   rows,
   hasNewer,
   readSequence,
+  isActive,
   isInitiallyAtEnd,
   onAtEndChange,
 }: AutoScrollOptions) {
@@ -55,6 +57,12 @@ export function useAutoScroll({
     if (unreadOffset < getEndOffset()) setFollowing(false);
     list.scrollToOffset({ offset: Math.min(unreadOffset, getEndOffset()), animated: false });
   }
+
+  // A screen without the focus is detached from the window, where a scroll may have had no effect.
+  const restorePosition = useEffectEvent(handleResize);
+  useEffect(() => {
+    if (isActive) restorePosition();
+  }, [isActive]);
 
   return {
     async scrollToRow(index: number) {
@@ -89,11 +97,4 @@ export function useAutoScroll({
       },
     },
   };
-}
-
-function getLastSequence(rows: readonly FeedRow[]): number {
-  return rows.reduce(
-    (last, row) => (row.type === 'message' ? Math.max(last, row.message.sequence) : last),
-    0,
-  );
 }

@@ -22,6 +22,7 @@ export interface ButtonProps {
   isCompact?: boolean;
   isPending?: boolean;
   isDisabled?: boolean;
+  maxFontSizeMultiplier?: number;
   className?: string;
 }
 
@@ -33,6 +34,7 @@ export function Button({
   isCompact,
   isPending,
   isDisabled,
+  maxFontSizeMultiplier,
   className,
 }: ButtonProps) {
   const { surfaceClass, color } = variants[variant];
@@ -58,6 +60,7 @@ export function Button({
           size={isCompact ? 'label' : 'body'}
           weight="semibold"
           color={color}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           className="shrink text-center"
         >
           {label}

@@ -14,11 +14,6 @@ import { createMessage, farmer, FROM_FARMER, PLOT_ID } from './fixtures';
 
 const mockRenderedTexts = new Set();
 
-jest.mock('expo-audio', () => ({
-  AudioQuality: {},
-  IOSOutputFormat: {},
-  useAudioRecorder: () => undefined,
-}));
 // A Profiler reports a render of any component inside the row.
 jest.mock('@/components/feed/MessageRow', () => {
   const { Profiler } = jest.requireActual('react');

@@ -1,7 +1,7 @@
 import '@/i18n';
 import { expect, test } from 'vitest';
 import { getMessagePreview } from '@/components/feed/message-preview';
-import { formatMessageTime, getCopyableText } from '@/components/feed/message-text';
+import { formatMessageTime, getCopyableText, splitAtLinks } from '@/components/feed/message-text';
 import { getSenderLabel } from '@/components/feed/sender-label';
 import { createMessage, farmer, FROM_FARMER } from './fixtures';
 
@@ -52,4 +52,12 @@ test('a copied recommendation has its doses, unless it is withdrawn', () => {
     );
   expect(copyRecommendation(null)).toBe('Blight\nCopper fungicide · 2\u00A0L/ha · 10–15 June');
   expect(copyRecommendation('2026-06-11T00:00:00Z')).toBeNull();
+});
+
+test('only web addresses become links', () => {
+  expect(splitAtLinks('See (https://example.com/label?id=2). Not tel:123 or 2.5mL/L')).toEqual([
+    'See (',
+    'https://example.com/label?id=2',
+    '). Not tel:123 or 2.5mL/L',
+  ]);
 });
