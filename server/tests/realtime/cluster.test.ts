@@ -4,15 +4,20 @@ import { ApiClient } from '@plotside/dev/testing/api-client';
 import { startServerProcess } from '@plotside/dev/testing/server-process';
 import { startTestServer } from '@plotside/dev/testing/test-server';
 import { sql } from 'kysely';
+import { pino } from 'pino';
 import { afterAll, expect, test } from 'vitest';
 import { fetchFeed, recordEvents, sendPhotos, waitUntil } from '../support/conversation';
 
-const server = await startTestServer({ settings: { isClusterMode: true } });
+const server = await startTestServer({
+  settings: { isClusterMode: true },
+  logger: pino({ level: 'silent' }),
+});
 const { databaseUrl, mediaDirectory } = server;
 const secondProcess = await startServerProcess({
   databaseUrl,
   mediaDirectory,
   isClusterMode: true,
+  isSilent: true,
 });
 afterAll(async () => {
   await secondProcess.stop();

@@ -54,4 +54,5 @@ create table read_cursors (
   sequence integer not null check (sequence > 0),
   primary key (plot_id, user_id)
 ) with (fillfactor = 70);
+create index on read_cursors (user_id);
 `;
