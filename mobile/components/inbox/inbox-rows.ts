@@ -1,6 +1,5 @@
-import { normalizeSearchText } from '@plotside/contract';
+import { crops, normalizeSearchText, type Language } from '@plotside/contract';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { getCropName, getFarmerName } from '@/components/plots/plot-text';
 import type { PlotSummary } from '@/store/plots';
 
 /** A `farmer` row is the heading above the rows of that farmer's plots. */
@@ -26,16 +25,22 @@ const getSortTime = weakMapMemoize(({ awaitingReplySince, lastActivityAt }: Plot
   awaitingReplySince ? Date.parse(awaitingReplySince) : -Date.parse(lastActivityAt),
 );
 
-/** The language is part of the cache key, since crop names follow it. */
-const getSearchText = weakMapMemoize((plot: PlotSummary, _language: string) =>
-  normalizeSearchText([getFarmerName(plot), plot.name, plot.crop, getCropName(plot)].join(' ')),
+const getSearchText = weakMapMemoize(
+  ({ farmer, name, crop, cropId }: PlotSummary, language: Language) => {
+    const listedCropName = crops.find(({ id }) => id === cropId)?.names[language];
+    return normalizeSearchText([farmer?.name, name, crop, listedCropName].join(' '));
+  },
 );
 
 /**
  * Groups the plots that match every word of `query` by farmer. Unanswered reports come first, the
  * longest wait on top, and a farmer ranks as their most urgent plot does.
  */
-export function buildInboxRows(plots: PlotSummary[], query: string, language: string): InboxRow[] {
+export function buildInboxRows(
+  plots: PlotSummary[],
+  query: string,
+  language: Language,
+): InboxRow[] {
   const words = normalizeSearchText(query).split(' ').filter(Boolean);
   const sortedPlots = plots
     .filter((plot) => words.every((word) => getSearchText(plot, language).includes(word)))

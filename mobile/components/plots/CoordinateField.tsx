@@ -25,7 +25,7 @@ export function CoordinateField({ control, name, onPairPasted }: CoordinateField
       ref={field.ref}
       label={t(`location.${name}`)}
       hint={t(`location.${name}Hint`)}
-      className="flex-1"
+      className="grow basis-36"
       keyboardType={SIGNED_KEYBOARD}
       autoCorrect={false}
       value={field.value}

@@ -76,7 +76,7 @@ export function LocationFields({ form }: { form: PlotForm }) {
           </Notice>
         )}
         {areFieldsShown ? (
-          <View className="mt-2 flex-row gap-3">
+          <View className="mt-2 flex-row flex-wrap gap-3">
             <CoordinateField control={control} name="lat" onPairPasted={setCoordinates} />
             <CoordinateField control={control} name="lng" onPairPasted={setCoordinates} />
           </View>

@@ -2,7 +2,6 @@ import type { NotificationSettings, User } from '@plotside/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Switch, View } from 'react-native';
-import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/components/ui/theme';
 import { useToast } from '@/components/ui/Toast';
@@ -10,12 +9,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch } from '@/hooks/useStore';
 import { updateProfile } from '@/store/session';
-
-const toggleIcons = {
-  messages: 'message-text-outline',
-  treatments: 'clipboard-text-outline',
-  plotClosed: 'lock-outline',
-} as const;
 
 const switchColors = {
   trackColor: { true: colors['brand-start'], false: colors.outline },
@@ -43,12 +36,12 @@ function NotificationToggle({ name, label, user }: ToggleProps) {
   return (
     // The whole row is the control, since the platform's switch is smaller than a touch target.
     <Touchable role="switch" aria-label={label} aria-checked={value} onPress={() => void run()}>
-      <View aria-hidden className="pointer-events-none">
-        <ListRow
-          icon={toggleIcons[name]}
-          label={label}
-          trailing={<Switch value={value} {...switchColors} />}
-        />
+      <View
+        aria-hidden
+        className="pointer-events-none flex-row flex-wrap items-center justify-between gap-x-3 px-1 py-3.5"
+      >
+        <Text className="max-w-full">{label}</Text>
+        <Switch value={value} {...switchColors} />
       </View>
     </Touchable>
   );
