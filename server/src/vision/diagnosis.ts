@@ -1,0 +1,91 @@
+import type { AiCandidate } from '@plotside/contract';
+import type { Features } from './features';
+import type { DiagnosisHead } from './heads';
+import type { Diagnosis } from './photo-classifier';
+import {
+  computeDotProduct,
+  computeLogit,
+  computeSigmoid,
+  computeSoftmax,
+  computeSum,
+} from './vector';
+
+export const HEALTHY = 'healthy';
+
+/**
+ * The classes of other crops stay in the softmax with this prior. A photo that resembles none of
+ * the plot's conditions loses its probability to them, so the restriction creates no certainty.
+ */
+export const OTHER_CROP_LOGIT_OFFSET = -2;
+
+/** Out of distribution, a linear head is overconfident. */
+const OUT_OF_DISTRIBUTION_DISCOUNT = 0.5;
+const CANDIDATE_COUNT = 3;
+
+/** With one known condition there is nothing to choose between. */
+export function isCropCovered(head: DiagnosisHead, cropId: string): boolean {
+  return head.classes.filter(({ crop }) => crop === cropId).length > 1;
+}
+
+function rankCandidates<Candidate extends AiCandidate>(candidates: Candidate[]): Candidate[] {
+  return candidates.toSorted((first, second) => second.confidence - first.confidence);
+}
+
+/** Scores every condition of `cropId`, in an order that does not depend on the photo. */
+function scorePhoto(head: DiagnosisHead, features: Features, cropId: string) {
+  const probabilities = computeSoftmax(
+    [...head.classes, { ...head.background, crop: null }].map(
+      (unit) =>
+        computeLogit(unit, features.diagnosis) +
+        (unit.crop === cropId ? 0 : OTHER_CROP_LOGIT_OFFSET),
+    ),
+  );
+  const cropClasses = head.classes
+    .map((unit, index) => ({ ...unit, confidence: probabilities[index]! }))
+    .filter(({ crop }) => crop === cropId);
+  const { centroid, minimumSimilarity } = rankCandidates(cropClasses)[0]!;
+  const isInDistribution = computeDotProduct(centroid, features.similarity) >= minimumSimilarity;
+  if (cropClasses.some(({ condition }) => condition === HEALTHY)) {
+    return { candidates: cropClasses, isInDistribution };
+  }
+
+  // A crop that was trained on diseased plants alone takes "healthy" from the other crops.
+  const healthyProbability = computeSigmoid(computeLogit(head.health, features.diagnosis));
+  const candidates = cropClasses.map(({ condition, confidence }) => ({
+    condition,
+    confidence: confidence * (1 - healthyProbability),
+  }));
+  candidates.push({ condition: HEALTHY, confidence: healthyProbability });
+  return { candidates, isInDistribution };
+}
+
+/**
+ * Averages the probabilities of one report's photos, so that repeating a photo adds no certainty.
+ * Out-of-distribution photos count only when there is no other, and never give a hint.
+ */
+export function diagnosePhotos(
+  head: DiagnosisHead,
+  photos: readonly Features[],
+  cropId: string,
+): Diagnosis {
+  if (photos.length === 0 || !isCropCovered(head, cropId)) return { hint: null, candidates: [] };
+
+  const allScores = photos.map((features) => scorePhoto(head, features, cropId));
+  const isInDistribution = allScores.some((score) => score.isInDistribution);
+  const scores = allScores.filter((score) => score.isInDistribution === isInDistribution);
+  const photoWeight = (isInDistribution ? 1 : OUT_OF_DISTRIBUTION_DISCOUNT) / scores.length;
+  const candidates = rankCandidates(
+    scores[0]!.candidates.map(({ condition }, index) => ({
+      condition,
+      confidence:
+        photoWeight * computeSum(scores.map((score) => score.candidates[index]!.confidence)),
+    })),
+  ).slice(0, CANDIDATE_COUNT);
+
+  const best = candidates[0]!;
+  const isTrainedClass = head.classes.some(
+    ({ crop, condition }) => crop === cropId && condition === best.condition,
+  );
+  const isConfident = isInDistribution && isTrainedClass && best.confidence >= head.hintThreshold;
+  return { hint: isConfident ? best.condition : null, candidates };
+}
