@@ -41,13 +41,12 @@ export async function openBrowserPhone(
     locale: 'en-KE',
     timezoneId: 'UTC',
     ...contextOptions,
+    // Chromium treats a page that was loaded in airplane mode as public, so it needs this to reach loopback.
+    permissions: ['local-network-access', ...(contextOptions.permissions ?? [])],
   });
   await context.addInitScript(
     `if (location.protocol === 'http:') localStorage.apiUrl = '${server.url}'`,
   );
-
-  // NetInfo prefers this API to the online event, but a page that loaded offline gets no change from it.
-  await context.addInitScript('delete Navigator.prototype.connection');
 
   // Chromium's offline mode leaves open WebSockets connected, so they are routed and closed here.
   let isOnline = true;
