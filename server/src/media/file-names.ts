@@ -1,4 +1,4 @@
 /** The name of a file in `MediaStorage`. */
-export function getStorageName(key: string, variant?: 'thumbnail'): string {
+export function getStorageName(key: string, variant?: 'thumbnail' | 'classifier-input'): string {
   return variant ? `${key}.${variant}` : key;
 }

@@ -10,6 +10,7 @@ const KEYS_PER_JOB = 500;
 export async function deleteMediaFiles(mediaStorage: MediaStorage, key: string): Promise<void> {
   await mediaStorage.deleteFile(getStorageName(key));
   await mediaStorage.deleteFile(getStorageName(key, 'thumbnail'));
+  await mediaStorage.deleteFile(getStorageName(key, 'classifier-input'));
 }
 
 const purgeMediaFilesJob: Job<{ keys: string[] }> = {

@@ -2,6 +2,7 @@ import { ApiError, limits } from '@plotside/contract';
 import PQueue from 'p-queue';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
+import { encodeClassifierInput } from '../vision/preprocessing';
 import { stripJpegMetadata, stripWebpMetadata } from './strip-metadata';
 
 export interface ProcessedPhoto {
@@ -10,6 +11,7 @@ export interface ProcessedPhoto {
   width: number;
   height: number;
   thumbnail: Buffer;
+  classifierInput: Buffer;
   placeholder: string;
 }
 
@@ -82,11 +84,23 @@ async function convertPhoto(upload: Buffer): Promise<ProcessedPhoto> {
       const content = copyPixels(upload, metadata) ?? (await reencodePhoto(upload));
       const image = sharp(content, { failOn: 'error' });
       const { width, height, format } = await image.metadata();
-      const thumbnail = await limitLongEdge(image, THUMBNAIL_LONG_EDGE_PX)
-        .webp({ quality: THUMBNAIL_QUALITY })
-        .toBuffer();
+      const { data, info } = await limitLongEdge(image, THUMBNAIL_LONG_EDGE_PX)
+        .raw()
+        .toBuffer({ resolveWithObject: true });
+      const [thumbnail, classifierInput] = await Promise.all([
+        sharp(data, { raw: info }).webp({ quality: THUMBNAIL_QUALITY }).toBuffer(),
+        encodeClassifierInput(sharp(data, { raw: info })),
+      ]);
       const placeholder = await createPlaceholder(thumbnail);
-      return { content, contentType: `image/${format}`, width, height, thumbnail, placeholder };
+      return {
+        content,
+        contentType: `image/${format}`,
+        width,
+        height,
+        thumbnail,
+        classifierInput,
+        placeholder,
+      };
     },
     { throwOnTimeout: true },
   );

@@ -13,7 +13,7 @@ async function processUpload(content: Buffer) {
   const mediaType = await detectMediaType(content);
   return mediaType.kind === 'photo'
     ? { ...mediaType, ...(await processPhoto(content)) }
-    : { ...mediaType, content, thumbnail: undefined };
+    : { ...mediaType, content, thumbnail: undefined, classifierInput: undefined };
 }
 
 /** Returns the media key once the files are durable. */
@@ -23,7 +23,7 @@ export async function storeUpload(
   upload: Upload,
 ): Promise<string> {
   await consumeRateLimit(database, 'uploadBytesPerUser', actor.id, upload.content.length);
-  const { content, thumbnail, ...fields } = await processUpload(upload.content);
+  const { content, thumbnail, classifierInput, ...fields } = await processUpload(upload.content);
   const key = randomUUID();
   // The row precedes the files, so that a crash leaves no file that the purge jobs cannot find.
   await database
@@ -40,6 +40,9 @@ export async function storeUpload(
   try {
     await mediaStorage.writeFile(getStorageName(key), content);
     if (thumbnail) await mediaStorage.writeFile(getStorageName(key, 'thumbnail'), thumbnail);
+    if (classifierInput) {
+      await mediaStorage.writeFile(getStorageName(key, 'classifier-input'), classifierInput);
+    }
     // Throws if the account was deleted meanwhile, in which case its purge may have run already.
     await lockActor(database, actor);
     return key;

@@ -55,7 +55,8 @@ function scorePhoto(head: DiagnosisHead, features: Features, cropId: string) {
     condition,
     confidence: confidence * (1 - healthyProbability),
   }));
-  candidates.push({ condition: HEALTHY, confidence: healthyProbability });
+  const cropProbability = computeSum(cropClasses.map(({ confidence }) => confidence));
+  candidates.push({ condition: HEALTHY, confidence: cropProbability * healthyProbability });
   return { candidates, isInDistribution };
 }
 

@@ -13,6 +13,7 @@ export interface Diagnosis {
 }
 
 export interface PhotoInput {
+  /** An encoded image of any size. The server passes the output of `encodeClassifierInput`. */
   content: Buffer;
   /** The name that the file was uploaded with. */
   fileName: string;

@@ -61,7 +61,8 @@ async function loadOrComputeAnalysis(
 ): Promise<PhotoAnalysis> {
   const photo = await findPhoto(context.database, key);
   if (photo?.analysis) return photo.analysis;
-  const stream = photo && (await context.mediaStorage.readFile(getStorageName(key)));
+  const stream =
+    photo && (await context.mediaStorage.readFile(getStorageName(key, 'classifier-input')));
   if (!stream) throw createMediaNotFoundError();
   const input = { content: await buffer(stream), fileName: photo.fileName, priority };
   const analysis = await context.photoClassifier.analyzePhoto(input).catch((error: unknown) => {
