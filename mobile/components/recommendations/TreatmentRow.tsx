@@ -36,15 +36,17 @@ export function TreatmentRow({ treatment, onLongPress }: TreatmentRowProps) {
           <Text weight="semibold" {...textProps}>
             {item.product}
           </Text>
-          <Text size="label" color="secondary" {...textProps}>
+          <View className="flex-row flex-wrap">
             <Text size="label" weight="semibold" {...textProps}>
               {formatDose(item)}
             </Text>
-            {' · '}
+            <Text size="label" color="secondary">
+              {'\u00A0·\u00A0'}
+            </Text>
             <Text size="label" color="secondary" {...textProps}>
               {formatTimingWindow(item, today)}
             </Text>
-          </Text>
+          </View>
         </View>
         <TreatmentStatusBadge treatment={treatment} />
       </View>

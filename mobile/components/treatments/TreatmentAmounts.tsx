@@ -24,6 +24,11 @@ const tankSizeSchema = decimalTextSchema.pipe(
 );
 const tankFormSchema = z.object({ tankSizeL: tankSizeSchema });
 
+/** Invalid text clears the size, so that no amount for an earlier size stays on screen. */
+function parseTankSize(text: string): number | null {
+  return tankSizeSchema.safeParse(text).data ?? null;
+}
+
 /** The amounts of a treatment, with the tank size that this phone remembers. */
 export function TreatmentAmounts({
   treatment: { item, recommendation },
@@ -35,15 +40,22 @@ export function TreatmentAmounts({
   const language = useLanguage();
   const plotAreaHa = useAppSelector((state) => selectPlot(state, item.plotId)?.areaHa ?? null);
   const savedSizeL = useAppSelector(selectTankSizeL);
-  const { control, trigger } = useSchemaForm(tankFormSchema, {
+  const { control, trigger, subscribe } = useSchemaForm(tankFormSchema, {
     tankSizeL: savedSizeL ? formatDecimalInput(savedSizeL, language) : '',
   });
-  const text = useWatch({ control, name: 'tankSizeL' });
-  // Invalid text clears the size, so that no amount for an earlier size stays on screen.
-  const tankSizeL = tankSizeSchema.safeParse(text).data ?? null;
+  const tankSizeL = parseTankSize(useWatch({ control, name: 'tankSizeL' }));
 
-  useEffect(() => void trigger(), [trigger, text]);
-  useEffect(() => void dispatch(savePreferences({ tankSizeL })), [dispatch, tankSizeL]);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          void dispatch(savePreferences({ tankSizeL: parseTankSize(values.tankSizeL) }));
+          void trigger();
+        },
+      }),
+    [subscribe, trigger, dispatch],
+  );
 
   return (
     <AmountRows

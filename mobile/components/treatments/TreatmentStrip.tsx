@@ -10,7 +10,7 @@ import { getTimingStatus, listOpenTreatments, listRecentWithdrawals } from './tr
 import { formatProductList, formatTimingWindow } from './treatment-text';
 import { useSafetyWarnings } from './useSafetyWarnings';
 
-/** The banners above a feed: recent withdrawals, the next open treatment and running intervals. */
+/** The banners above a feed: running intervals, recent withdrawals and the next open treatment. */
 export function TreatmentStrip({ plotId }: { plotId: string }) {
   const { t } = useTranslation('treatments');
   const navigation = useNavigation();
@@ -43,6 +43,9 @@ export function TreatmentStrip({ plotId }: { plotId: string }) {
 
   return (
     <>
+      {safetyWarnings.map((warning) => (
+        <Banner key={warning.icon} tone="brand" {...warning} />
+      ))}
       {latestWithdrawal && (
         <Banner
           tone="error"
@@ -65,9 +68,6 @@ export function TreatmentStrip({ plotId }: { plotId: string }) {
           onPress={() => openTreatment(nextTreatment)}
         />
       )}
-      {safetyWarnings.map((warning) => (
-        <Banner key={warning.icon} tone="brand" {...warning} />
-      ))}
     </>
   );
 }
