@@ -7,15 +7,20 @@ beforeAll(() => runProgram([process.execPath, '--import=tsx', 'server/build.ts']
 const startServer = (environment) =>
   runProgram([process.execPath, 'server/dist/main.js'], environment);
 
-test.each(['main', 'cli'])('%s.js holds only the server and the contract', async (name) => {
-  const filePath = `${ROOT_DIRECTORY}/server/dist/${name}.js`;
-  const { sources } = JSON.parse(await readFile(`${filePath}.map`, 'utf8'));
-  expect(sources).toContain(`../src/${name}.ts`);
-  expect(
-    sources.filter((source) => !/^\.\.\/(src|model|\.\.\/contract\/src)\//.test(source)),
-  ).toEqual([]);
-  expect(await readFile(filePath, 'utf8')).not.toContain('@plotside/dev');
-});
+test.each(['main', 'cli'])(
+  '%s.js holds only the server, the contract and npm packages',
+  async (name) => {
+    const filePath = `${ROOT_DIRECTORY}/server/dist/${name}.js`;
+    const { sources } = JSON.parse(await readFile(`${filePath}.map`, 'utf8'));
+    expect(sources).toContain(`../src/${name}.ts`);
+    expect(
+      sources.filter(
+        (source) => !/^\.\.\/(src|model|\.\.\/contract\/src|\.\.\/node_modules)\//.test(source),
+      ),
+    ).toEqual([]);
+    expect(await readFile(filePath, 'utf8')).not.toContain('@plotside/dev');
+  },
+);
 
 test.each([
   ['DATABASE_URL is required', { DATABASE_URL: '' }],
