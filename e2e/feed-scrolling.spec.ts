@@ -1,3 +1,4 @@
+import { signIn } from '@plotside/dev/testing/browser-sign-in';
 import {
   createLongConversation,
   fetchPlot,
@@ -25,6 +26,14 @@ async function scrollUntilVisible(page, locator, stepPx) {
     await scrollFeed(page, stepPx);
     await expect(locator).toBeInViewport({ timeout: 150 });
   }).toPass({ intervals: [0], timeout: 90_000 });
+}
+
+/** Delays every request for older messages. Resolves to the function that releases them. */
+async function holdOlderPages(page) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(/before=/, (route) => released.then(() => route.continue()));
+  return release;
 }
 
 test('a feed opens at the first unread message, and marks as read only what the reader reaches', async ({
@@ -57,12 +66,7 @@ test('older pages load above the reader without moving a message, up to the firs
 }) => {
   const { technician } = await createLongConversation(server, 70);
   const { page } = await openPhone({ account: technician });
-  let releaseOlderPages;
-  const olderPagesReleased = new Promise((resolve) => (releaseOlderPages = resolve));
-  await page.route(/before=/, async (route) => {
-    await olderPagesReleased;
-    await route.continue();
-  });
+  const releaseOlderPages = await holdOlderPages(page);
   await openFeed(page);
   await expect(getNote(page, 70)).toBeInViewport(WHOLE_ROW);
 
@@ -78,6 +82,28 @@ test('older pages load above the reader without moving a message, up to the firs
 
   await scrollUntilVisible(page, getNote(page, 1), -400);
   await scrollUntilVisible(page, page.getByRole('heading', { name: 'Season' }).first(), -400);
+});
+
+test('older messages that load above a single one do not move it', async ({
+  server,
+  openPhone,
+}) => {
+  const { technician } = await createLongConversation(server, 60);
+  const { page } = await openPhone();
+  await page.route(/\/messages\b/, (route) =>
+    route.continue({ url: `${route.request().url().split('?')[0]}?limit=1` }),
+  );
+  const releaseOlderPages = await holdOlderPages(page);
+  await signIn(page, server.otpSender, technician.contact, 'en');
+  await openFeed(page);
+  await expect(getNote(page, 60)).toBeInViewport(WHOLE_ROW);
+  await expect(page.getByRole('listitem')).toHaveCount(1);
+  const expectedTop = await getTop(getNote(page, 60));
+
+  releaseOlderPages();
+  await expect(getNote(page, 56)).toBeInViewport();
+  await expect.poll(() => getTop(getNote(page, 60))).toBeCloseTo(expectedTop, -0.5);
+  await expect(getJumpButton(page)).toBeHidden();
 });
 
 test('new messages follow a reader at the end, and never pull away one who scrolled up', async ({
@@ -183,4 +209,21 @@ test('a quote and a history row each scroll to their message and highlight it', 
     await expect(highlightedRow).toHaveCount(0);
     await getJumpButton(page).click();
   }
+});
+
+test('sending from the middle of the unread messages shows the sent text', async ({
+  server,
+  openPhone,
+}) => {
+  const { farmer, plot } = await createLongConversation(server, 70, 34);
+  const { page } = await openPhone({ account: farmer });
+  await openFeed(page);
+  await expect(page.getByRole('heading', { name: '18 unread' })).toBeInViewport();
+  await scrollUntilVisible(page, getNote(page, 45), 300);
+
+  await sendText(page, 'I have read enough');
+  await expect(getMessageRow(page, 'I have read enough')).toBeInViewport(WHOLE_ROW);
+  await expect(getNote(page, 68)).toBeInViewport();
+  await expect(getJumpButton(page)).toBeHidden();
+  await pollUnreadCount(farmer, plot).toBe(0);
 });

@@ -103,7 +103,7 @@ export function Conversation({ plot, feed, isActive, isWritable }: ConversationP
 
   return (
     <MessageActionsProvider plotId={plot.id} isWritable={isWritable} showMessage={showMessage}>
-      <View className="flex-1 pb-1">
+      <View className="flex-1">
         {renderContent()}
         {(hasNewer || !isAtEnd) && (
           <JumpToLatestButton unreadCount={plot.unreadCount} onPress={showLatest} />

@@ -18,6 +18,12 @@ const CONTENT_POSITION = { startRenderingFromBottom: true };
 /** FlashList opens at the top of the last row, which may be taller than the list. Scroll views clamp. */
 const PAST_THE_END = { viewOffset: 100_000 };
 
+/**
+ * FlashList keeps its estimated initial offset until the first scroll event, and derives the visible
+ * rows from it. The padding makes even a short feed overflow, so that this event occurs.
+ */
+const CONTENT_STYLE = { paddingBottom: 4 };
+
 interface MessageListProps {
   plot: PlotSummary;
   feed: Feed;
@@ -106,6 +112,7 @@ export function MessageList({
         initialScrollIndex={targetIndex}
         initialScrollIndexParams={targetIndex === undefined ? PAST_THE_END : undefined}
         maintainVisibleContentPosition={CONTENT_POSITION}
+        contentContainerStyle={CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onStartReachedThreshold={PAGING_THRESHOLD}

@@ -76,7 +76,7 @@ export function useAutoScroll({
       isJumping.current = false;
       skippedSequence.current = getLastSequence(rows);
       setFollowing(true);
-      handleResize();
+      listRef.current?.scrollToEnd({ animated: false });
     },
     scrollProps: {
       onLayout({ nativeEvent }: LayoutChangeEvent) {
