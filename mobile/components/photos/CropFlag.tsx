@@ -4,20 +4,21 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectDraft } from '@/store/drafts';
 import { selectFeed, type FeedMessage } from '@/store/feed';
 import type { RootState } from '@/store/root-reducer';
 import { selectUser } from '@/store/session';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { usePhotoPicker } from './usePhotoPicker';
 
-/** A retake is asked of the sender, until they send newer photos. */
+/** A retake is asked of the sender, unless they chose Send anyway or have sent newer photos. */
 function selectIsRetakeDue(state: RootState, { plotId, senderId, key }: FeedMessage): boolean {
   const feed = selectFeed(state, plotId);
   if (selectUser(state)?.id !== senderId || !feed || feed.hasNewer) return false;
   const reports = feed.messages.filter(
     (message) => message.kind === 'photo' && message.senderId === senderId,
   );
-  return reports.at(-1)?.key === key;
+  return reports.at(-1)?.key === key && !selectDraft(state, plotId).isRetakeDeclined;
 }
 
 function RetakeButton({ plotId }: { plotId: string }) {

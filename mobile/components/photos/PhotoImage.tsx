@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image } from 'expo-image';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,19 +8,12 @@ interface PhotoImageProps {
   thumbhash?: string | null;
   /** When it changes, the previous picture is cleared at once. */
   recyclingKey?: string;
-  contentFit?: ImageContentFit;
   /** Decodes every pixel. By default a phone decodes only as many as the view has. */
   isZoomable?: boolean;
 }
 
 /** Fills its parent, which carries the accessibility label. */
-export function PhotoImage({
-  uri,
-  thumbhash,
-  recyclingKey,
-  contentFit = 'cover',
-  isZoomable,
-}: PhotoImageProps) {
+export function PhotoImage({ uri, thumbhash, recyclingKey, isZoomable }: PhotoImageProps) {
   const source = useMemo(() => (uri ? { uri } : null), [uri]);
   const placeholder = useMemo(() => (thumbhash ? { thumbhash } : null), [thumbhash]);
   return (
@@ -28,7 +21,7 @@ export function PhotoImage({
       source={source}
       placeholder={placeholder}
       recyclingKey={recyclingKey}
-      contentFit={contentFit}
+      contentFit="cover"
       allowDownscaling={!isZoomable}
       placeholderContentFit="cover"
       // A copy in expo-image's disk cache would outlive a sign-out or a redaction.

@@ -1,24 +1,22 @@
 import { limits } from '@plotside/contract';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { ScreenProps } from '@/app/routes';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { Illustration } from '@/components/ui/Illustration';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
-import { colors } from '@/components/ui/theme';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useAppSelector } from '@/hooks/useStore';
 import { translateError } from '@/i18n/errors';
 import { selectPlot } from '@/store/plots';
 import { CaptionField } from './CaptionField';
 import { DraftPhotoStrip } from './DraftPhotoStrip';
-import { PhotoImage } from './PhotoImage';
+import { DraftPreview } from './DraftPreview';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { usePhotoPicker } from './usePhotoPicker';
 import { usePhotoReview } from './usePhotoReview';
@@ -68,15 +66,7 @@ export function PhotoReviewScreen({ route }: ScreenProps<'PhotoReview'>) {
           onContentSizeChange={revealNotices}
         >
           <View className="grow gap-2 px-4 pt-2">
-            <View className="min-h-40 grow justify-center overflow-hidden rounded-card bg-feed">
-              {selectedPhoto && <PhotoImage uri={selectedPhoto.uri} contentFit="contain" />}
-              {!selectedPhoto &&
-                (isPreparing ? (
-                  <ActivityIndicator size="large" color={colors.secondary} />
-                ) : (
-                  <Illustration icon="camera-outline" />
-                ))}
-            </View>
+            <DraftPreview photo={selectedPhoto} isPreparing={isPreparing} />
             <DraftPhotoStrip
               photos={photos}
               pendingCount={pendingCount}

@@ -50,8 +50,14 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
   const photos = message?.media ?? [];
   const photo = photos[index];
   const renderPhoto = useCallback(
-    (item: Media) => <ViewerPhoto messageId={messageId} photo={item} />,
-    [messageId],
+    (item: Media, itemIndex: number) => (
+      <ViewerPhoto
+        messageId={messageId}
+        photo={item}
+        label={t('position', { number: itemIndex + 1, total: photos.length })}
+      />
+    ),
+    [messageId, photos.length, t],
   );
 
   const renderStepButton = (direction: 'previous' | 'next', targetIndex: number) => (

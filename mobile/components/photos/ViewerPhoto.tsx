@@ -20,12 +20,17 @@ interface ViewerPhotoProps {
 }
 
 /** One page of the viewer: the best variant that is on the device, fitted to the window. */
-export function ViewerPhoto({ messageId, photo }: ViewerPhotoProps) {
+export function ViewerPhoto({ messageId, photo, label }: ViewerPhotoProps & { label: string }) {
   const windowSize = useWindowDimensions();
   const thumbnail = useMediaUri({ messageId, key: photo.key, variant: 'thumbnail' });
   const fullUri = useAppSelector((state) => selectMediaUri(state, photo.key, 'full'));
   return (
-    <View style={fitContainer(getAspectRatio(photo), windowSize)}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={fitContainer(getAspectRatio(photo), windowSize)}
+    >
       <PhotoImage isZoomable uri={fullUri ?? thumbnail.uri} thumbhash={photo.placeholder} />
     </View>
   );

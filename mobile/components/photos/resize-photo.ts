@@ -27,5 +27,7 @@ export async function resizePhoto(uri: string): Promise<ImageResult> {
   } finally {
     context.release();
     source.release();
+    // `loadAsync` always copies the photo to this cache, on iOS with its location metadata.
+    await Image.clearDiskCache();
   }
 }

@@ -7,7 +7,7 @@ import { useObservableState } from '@/hooks/useObservableState';
 import { voiceRecorder } from './microphone';
 import { useRecordGesture } from './useRecordGesture';
 
-const HELD_SCALE = 1.35;
+const HELD_SCALE = 1.25;
 
 /** The microphone. It is also a locked recording's Send button, so a screen reader keeps its focus. */
 export function RecordButton({ onStart }: { onStart: (isLocked: boolean) => void }) {
@@ -34,7 +34,7 @@ export function RecordButton({ onStart }: { onStart: (isLocked: boolean) => void
       focusable
       role="button"
       aria-label={t(isLocked ? 'send' : 'record')}
-      className="size-control select-none"
+      className="size-touch select-none"
       {...activationProps}
       {...handlers}
     >
@@ -54,8 +54,7 @@ export function RecordButton({ onStart }: { onStart: (isLocked: boolean) => void
             transform: [...offset.getTranslateTransform(), { scale: isHeld ? HELD_SCALE : 1 }],
           }}
         >
-          {isHeld && <View className="absolute -inset-1 rounded-full bg-brand-surface" />}
-          <Gradient className="size-control items-center justify-center rounded-full">
+          <Gradient className="size-touch items-center justify-center rounded-full">
             <Icon name={isLocked ? 'send' : 'microphone'} size={24} color="white" />
           </Gradient>
         </Animated.View>

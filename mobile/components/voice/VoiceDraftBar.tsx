@@ -41,7 +41,7 @@ export function VoiceDraftBar({ plotId, draft }: { plotId: string; draft: VoiceD
         label={t('delete')}
         onPress={() => closeDraft.run('delete')}
       />
-      <View className="mr-2 min-h-control flex-1 flex-row items-center gap-1 rounded-control bg-field pr-3">
+      <View className="mr-2 min-h-touch flex-1 flex-row items-center gap-1 rounded-control bg-field pr-3">
         <PlayButton status={status} onPress={togglePlayback} />
         <SeekBar
           waveform={waveform}

@@ -12,18 +12,17 @@ import { setAudioMode } from './audio-mode';
 import { VoiceRecorder, type Microphone } from './voice-recorder';
 
 export const VOICE_MIME_TYPE = 'audio/mp4';
-const BITS_PER_SEC = 32_000;
 
 /** Mono AAC in M4A. The `LOW_QUALITY` preset is AMR on Android, which iOS cannot play. */
 const RECORDING_OPTIONS: RecordingOptions = {
   extension: '.m4a',
   numberOfChannels: 1,
   sampleRate: 22_050,
-  bitRate: BITS_PER_SEC,
+  bitRate: 32_000,
   isMeteringEnabled: true,
   android: { outputFormat: 'mpeg4', audioEncoder: 'aac' },
   ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.MAX },
-  web: { bitsPerSecond: BITS_PER_SEC },
+  web: {},
 };
 
 let recorder: AudioRecorder;
