@@ -133,3 +133,24 @@ test('a plot, a text, a photo and a voice note made in airplane mode arrive once
   ]);
   await waitForMessages(technician, plot.id, 1);
 });
+
+test('a plot that the server refuses keeps its message, and Retry sends both', async ({
+  server,
+  openPhone,
+}) => {
+  const { page } = await openPhone({ account: await server.createAccount('farmer') });
+  const creation = new Promise((resolve) =>
+    page.route('**/plots', (route) =>
+      route.request().method() === 'POST' ? resolve(route) : route.continue(),
+    ),
+  );
+  await addPlot(page, 'River terrace', 'Beans');
+  await sendText(page, 'The beans are yellow');
+  await (await creation).continue({ postData: {} });
+
+  await page.getByRole('button', { name: 'This plot could not be saved' }).click();
+  await expect(page.getByRole('dialog')).toContainText('This could not be accepted');
+  await page.unroute('**/plots');
+  await getButton(page.getByRole('dialog'), 'Retry').click();
+  await expect(getDeliveryMark(getMessageRow(page, 'The beans are yellow'), 'Sent')).toBeVisible();
+});

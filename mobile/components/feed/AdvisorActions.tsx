@@ -23,7 +23,7 @@ export function AdvisorActions({
   const reopen = useAsyncAction(() => dispatch(reopenPlot(plot.id)).unwrap(), useToast());
   const isOpen = plot.status === 'open';
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap items-center gap-2">
       <Button
         isCompact
         icon="clipboard-edit-outline"
@@ -60,7 +60,7 @@ export function ClosePlotDialog({ plot, onClose }: { plot: PlotSummary; onClose:
       title={t('advisor.closeTitle')}
       description={t('advisor.closeDescription', { name: getFarmerName(plot) })}
       onClose={onClose}
-      action={{ label: t('advisor.close'), isPending, onPress: run }}
+      action={{ label: t('advisor.confirmClose'), isPending, onPress: run }}
     />
   );
 }

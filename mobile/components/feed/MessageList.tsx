@@ -75,7 +75,7 @@ export function MessageList({
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   const initialTarget = useRef(target);
   const targetIndex = findTargetIndex(rows, target);
-  const { topRow, reachedSequence, viewabilityProps } = useVisibleRows();
+  const { undatedRow, reachedSequence, viewabilityProps } = useVisibleRows();
   const { scrollProps, scrollToEnd, scrollToRow } = useAutoScroll({
     listRef,
     rows,
@@ -122,8 +122,8 @@ export function MessageList({
         {...scrollProps}
         {...viewabilityProps}
       />
-      {!isAtEnd && topRow?.type === 'message' && (
-        <FloatingDate createdAt={topRow.message.createdAt} />
+      {!isAtEnd && undatedRow?.type === 'message' && (
+        <FloatingDate createdAt={undatedRow.message.createdAt} />
       )}
     </>
   );
