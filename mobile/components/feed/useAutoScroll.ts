@@ -65,14 +65,14 @@ export function useAutoScroll({
   }, [isActive]);
 
   return {
-    async scrollToRow(index: number) {
+    scrollToRow: async (index: number) => {
       isFollowing.current = false;
       isJumping.current = true;
       await listRef.current?.scrollToIndex({ index, viewOffset: -TARGET_MARGIN_PX });
       isJumping.current = false;
       setFollowing(isFollowing.current || isAtEnd());
     },
-    scrollToEnd() {
+    scrollToEnd: () => {
       isJumping.current = false;
       skippedSequence.current = getLastSequence(rows);
       setFollowing(true);

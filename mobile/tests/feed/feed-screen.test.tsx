@@ -40,11 +40,11 @@ const plot = {
 let device;
 
 /** Runs `operation` with the session's context, then waits for the database and for React. */
-function runInSession(operation = (_context) => undefined) {
+function runInSession(operation?) {
   return act(() =>
     device.dispatch((_dispatch, _getState, { sessions }) =>
       sessions.runWithEngine(async ({ context }) => {
-        await operation(context);
+        await operation?.(context);
         await context.database.read(async () => undefined);
       }),
     ),
