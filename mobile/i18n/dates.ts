@@ -2,6 +2,8 @@ import { t } from 'i18next';
 import moment, { type MomentInput } from 'moment';
 
 const DAYS_PER_WEEK = 7;
+/** Every month is laid out in this many rows, so that a calendar keeps its height. */
+const WEEKS_PER_MONTH = 6;
 
 /** The `YYYY-MM-DD` date of an instant in the device's time zone. */
 export function toLocalDate(instant: MomentInput): string {
@@ -24,6 +26,17 @@ export function formatCalendarDate(date: string, today?: string): string {
 /** "June 2026". `monthIndex` starts at 0. */
 export function formatMonth(year: number, monthIndex: number): string {
   return moment.utc([year, monthIndex]).format(t('dateFormats.monthYear'));
+}
+
+/** A month's `YYYY-MM-DD` dates in the language's weeks, with `null` for other months' days. */
+export function listMonthWeeks(year: number, monthIndex: number): (string | null)[][] {
+  const firstDay = moment.utc([year, monthIndex]).startOf('week');
+  return Array.from({ length: WEEKS_PER_MONTH }, (_, weeks) =>
+    Array.from({ length: DAYS_PER_WEEK }, (_, days) => {
+      const day = firstDay.clone().add({ weeks, days });
+      return day.month() === monthIndex ? day.format('YYYY-MM-DD') : null;
+    }),
+  );
 }
 
 /** "09:41". */

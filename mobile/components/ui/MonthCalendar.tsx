@@ -1,28 +1,24 @@
-import moment from 'moment';
+import moment, { type Moment } from 'moment';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
 import { useToday } from '@/hooks/useClock';
-import { formatCalendarDate, formatMonth } from '@/i18n/dates';
+import { formatCalendarDate, formatMonth, listMonthWeeks } from '@/i18n/dates';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface MonthHeaderProps {
-  month: { getFullYear(): number; getMonth(): number };
-  addMonth: (monthCount: number) => void;
-}
-
-function MonthHeader({ month, addMonth }: MonthHeaderProps) {
+function MonthHeader({ month, onChange }: { month: Moment; onChange: (month: Moment) => void }) {
   const { t } = useTranslation();
+  const addMonths = (monthCount: number) => onChange(month.clone().add(monthCount, 'months'));
   return (
     <View className="gap-2">
       <View className="flex-row items-center">
-        <IconButton icon="chevron-left" label={t('previousMonth')} onPress={() => addMonth(-1)} />
+        <IconButton icon="chevron-left" label={t('previousMonth')} onPress={() => addMonths(-1)} />
         <Text role="heading" weight="semibold" className="flex-1 text-center">
-          {formatMonth(month.getFullYear(), month.getMonth())}
+          {formatMonth(month.year(), month.month())}
         </Text>
-        <IconButton icon="chevron-right" label={t('nextMonth')} onPress={() => addMonth(1)} />
+        <IconButton icon="chevron-right" label={t('nextMonth')} onPress={() => addMonths(1)} />
       </View>
       <View aria-hidden className="flex-row">
         {moment.weekdaysMin(true).map((weekday) => (
@@ -35,62 +31,58 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps) {
   );
 }
 
-interface DayCellProps {
-  date?: DateData;
-  state?: string;
-  marking?: { selected?: boolean };
-  onPress?: (date?: DateData) => void;
-}
-
-function DayCell({ date, state, marking, onPress }: DayCellProps) {
-  const today = useToday();
-  if (!date) return null;
-  const isSelected = marking?.selected;
-  const isDisabled = state === 'disabled';
-  const restingClass = date.dateString === today ? 'bg-brand-surface' : 'bg-white';
-  return (
-    <Touchable
-      aria-label={formatCalendarDate(date.dateString)}
-      disabled={isDisabled}
-      onPress={() => onPress?.(date)}
-      className={`min-h-touch justify-center self-stretch rounded-full ${isSelected ? 'bg-primary' : restingClass}`}
-    >
-      <Text
-        color={isSelected ? 'white' : 'primary'}
-        className={`text-center ${isDisabled ? 'opacity-30' : 'opacity-100'}`}
-      >
-        {date.day}
-      </Text>
-    </Touchable>
-  );
-}
-
-interface MonthCalendarProps {
-  initialDate: string;
+/** Every date is a `YYYY-MM-DD` string. */
+interface SelectionProps {
   selectedDate: string | null;
   maximumDate?: string;
   onSelect: (date: string) => void;
 }
 
-export function MonthCalendar({
-  initialDate,
+function DayCell({
+  date,
+  today,
   selectedDate,
   maximumDate,
   onSelect,
-}: MonthCalendarProps) {
+}: SelectionProps & { date: string; today: string }) {
+  const isSelected = date === selectedDate;
+  const isDisabled = !!maximumDate && date > maximumDate;
+  const restingClass = date === today ? 'bg-brand-surface' : 'bg-white';
   return (
-    <Calendar
-      initialDate={initialDate}
-      maxDate={maximumDate}
-      markedDates={selectedDate ? { [selectedDate]: { selected: true } } : {}}
-      firstDay={moment.localeData().firstDayOfWeek()}
-      hideExtraDays
-      customHeader={MonthHeader}
-      dayComponent={DayCell}
-      theme={{ weekVerticalMargin: 0 }}
-      // The height of a six-week month, so that the month buttons do not move between months.
-      style={{ minHeight: 360 }}
-      onDayPress={({ dateString }) => onSelect(dateString)}
-    />
+    <Touchable
+      aria-label={formatCalendarDate(date)}
+      disabled={isDisabled}
+      onPress={() => onSelect(date)}
+      className={`min-h-touch justify-center rounded-full ${isSelected ? 'bg-primary' : restingClass}`}
+    >
+      <Text
+        color={isSelected ? 'white' : 'primary'}
+        className={`text-center ${isDisabled ? 'opacity-30' : 'opacity-100'}`}
+      >
+        {moment.utc(date).date()}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function MonthCalendar({
+  initialDate,
+  ...selection
+}: SelectionProps & { initialDate: string }) {
+  const today = useToday();
+  const [month, setMonth] = useState(() => moment.utc(initialDate));
+  return (
+    <View>
+      <MonthHeader month={month} onChange={setMonth} />
+      {listMonthWeeks(month.year(), month.month()).map((week, weekIndex) => (
+        <View key={weekIndex} className="min-h-touch flex-row">
+          {week.map((date, dayIndex) => (
+            <View key={dayIndex} className="flex-1">
+              {date !== null && <DayCell date={date} today={today} {...selection} />}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }
