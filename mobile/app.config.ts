@@ -66,6 +66,8 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // Declared by a dependency of expo-application, which expo-notifications requires.
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
       ...LAUNCHER_BADGE_PERMISSIONS,
     ],
   },
@@ -73,6 +75,8 @@ const config: ExpoConfig = {
     ['expo-audio', { enableBackgroundPlayback: false }],
     'expo-background-task',
     'expo-image-picker',
+    // Every language of the app reads left to right, also on a phone that is set to Arabic.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-location',
       {

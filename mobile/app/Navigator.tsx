@@ -2,6 +2,7 @@ import { APP_SCHEME } from '@plotside/contract';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ComponentType } from 'react';
+import { Linking } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
 import { applyLanguage } from '@/i18n';
 import type { RootState } from '@/store/root-reducer';
@@ -16,6 +17,8 @@ const Tab = createBottomTabNavigator<RouteParams>();
 
 const linking: LinkingOptions<RouteParams> = {
   prefixes: [`${APP_SCHEME}://`],
+  // The default drops the link after 150 ms, which a slow phone exceeds while it starts.
+  getInitialURL: () => Linking.getInitialURL(),
   // Only invites are links. The default would open any screen by its name, with unchecked params.
   getStateFromPath(path) {
     const code = /^\/?invite\/([\w-]+)/i.exec(path)?.[1];

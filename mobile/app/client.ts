@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { AppState } from 'react-native';
 import type { PlatformServices } from '@/services/platform-services';
 import { createClient, type Client } from '@/store/create-client';
@@ -11,10 +11,14 @@ export interface AppEnvironment {
   platform: PlatformServices;
 }
 
+/** Opened once: Android shares a path's connection, and closes it when any handle is collected. */
+let sqlite: SQLiteDatabase | undefined;
+
 async function startClient(environment: AppEnvironment): Promise<Client> {
+  sqlite ??= await openDatabaseAsync('plotside.db');
   const client = await createClient({
     ...environment,
-    sqlite: await openDatabaseAsync('plotside.db'),
+    sqlite,
     generateId: randomUUID,
     getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
   });

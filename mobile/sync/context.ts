@@ -12,8 +12,8 @@ export const DEFAULT_SYNC_OPTIONS = {
   cropCheckTimeoutMs: limits.cropCheckTimeoutMs as number,
   /** Covers the TCP, TLS, WebSocket and Socket.IO handshakes. */
   connectTimeoutMs: 20_000,
-  /** iOS ends a background task after about 30 s. */
-  flushTimeoutMs: 25_000,
+  /** Fits a few photos on a weak link. Android allows a background task 10 minutes, iOS several. */
+  flushTimeoutMs: 180_000,
   /** Bounds the delay of an event that was lost because a server process died before publishing. */
   refreshIntervalMs: 300_000,
   retryBackoff: { initialMs: 2000, maximumMs: 60_000, jitter: 0 },

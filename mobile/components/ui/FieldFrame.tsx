@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { Text } from './Text';
 
 export interface FieldFrameProps {
@@ -23,6 +24,7 @@ export function FieldFrame({
   className = '',
   children,
 }: FieldFrameProps & { children: ReactNode }) {
+  useErrorAnnouncement(error);
   return (
     <View className={`gap-1.5 ${className}`}>
       <Text size="label" weight="semibold" className="px-1">
@@ -30,13 +32,7 @@ export function FieldFrame({
       </Text>
       {children}
       {error ? (
-        <Text
-          role="alert"
-          accessibilityLiveRegion="polite"
-          size="label"
-          color="error"
-          className="px-1"
-        >
+        <Text role="alert" aria-live="polite" size="label" color="error" className="px-1">
           {error}
         </Text>
       ) : (

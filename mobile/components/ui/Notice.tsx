@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { tones, type Tone } from './theme';
@@ -39,5 +40,6 @@ export function Notice({ tone, icon, title, description, children }: NoticeProps
 
 /** Shows a failed action's message, or nothing while `message` is `null`. */
 export function ErrorNotice({ message }: { message: string | null }) {
+  useErrorAnnouncement(message);
   return message ? <Notice tone="error" icon="alert-circle-outline" title={message} /> : null;
 }

@@ -21,7 +21,7 @@ export function SearchField(props: SearchFieldProps) {
         inputMode="search"
         autoCorrect={false}
         placeholderTextColor={colors.secondary}
-        className="min-h-control min-w-0 flex-1 font-inter text-body text-primary outline-none"
+        className="min-h-control min-w-0 flex-1 font-inter text-input text-primary outline-none"
       />
       {props.value !== '' && (
         <IconButton

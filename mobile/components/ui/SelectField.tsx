@@ -26,7 +26,8 @@ export function SelectField({
         onPress={onPress}
         className={`flex-row items-center gap-1 rounded-control ${getControlClass(!!frameProps.error)}`}
       >
-        <Text color={value ? 'primary' : 'secondary'} className="flex-1">
+        {/* With `flex-1`, a phone would size the field as if it had no text. */}
+        <Text color={value ? 'primary' : 'secondary'} className="mr-auto shrink">
           {text}
         </Text>
         <Icon name={icon} size={20} />

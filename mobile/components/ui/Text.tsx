@@ -32,6 +32,8 @@ export function Text({
   return (
     <NativeText
       className={`${sizeClasses[size]} ${weightClasses[weight]} ${textColorClasses[color]} ${className}`}
+      // On a phone, `Text` drops `aria-live`.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}
     />
   );

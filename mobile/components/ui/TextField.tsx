@@ -17,14 +17,15 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const shapeClass = inputProps.multiline ? 'rounded-card' : 'rounded-control';
+  // `text-input` has no line height, with which iOS would draw a single line off center.
+  const shapeClass = inputProps.multiline ? 'rounded-card text-body' : 'rounded-control text-input';
   return (
     <FieldFrame label={label} hint={hint} error={error} className={className}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.secondary}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-        className={`font-inter text-body text-primary outline-none ${shapeClass} ${getControlClass(!!error, isFocused)}`}
+        className={`font-inter text-primary outline-none ${shapeClass} ${getControlClass(!!error, isFocused)}`}
         style={inputProps.multiline && { minHeight: 92 }}
         onFocus={(event) => {
           setIsFocused(true);

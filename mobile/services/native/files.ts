@@ -6,6 +6,11 @@ mediaDirectory.create({ idempotent: true });
 
 const getFile = (name: string) => new File(mediaDirectory, name);
 
+/** Turns the exception of a synchronous native call into a rejection. */
+function toPromise<Result>(operation: () => Result): Promise<Result> {
+  return new Promise((resolve) => resolve(operation()));
+}
+
 export const nativeFiles: FileStore = {
   async importFile(sourceUri, name) {
     await new File(sourceUri).copy(getFile(name), { overwrite: true });
@@ -13,24 +18,29 @@ export const nativeFiles: FileStore = {
   },
 
   async downloadFile(url, name, options) {
-    // Android writes straight into the destination, so a cut link would leave a truncated file.
-    const temporaryFile = await File.downloadFileAsync(url, new File(Paths.cache, name), {
-      ...options,
-      idempotent: true,
-    });
-    await temporaryFile.move(getFile(name), { overwrite: true });
+    // Android writes straight into the destination, so a cut link leaves a truncated file.
+    const temporaryFile = new File(Paths.cache, name);
+    try {
+      await File.downloadFileAsync(url, temporaryFile, { ...options, idempotent: true });
+      await temporaryFile.move(getFile(name), { overwrite: true });
+    } catch (error) {
+      deleteTemporaryFile(temporaryFile.uri);
+      throw error;
+    }
     return getFile(name).size;
   },
 
-  writeFile(name, content) {
-    getFile(name).write(content);
-    return Promise.resolve(content.length);
-  },
+  writeFile: (name, content) =>
+    toPromise(() => {
+      getFile(name).write(content);
+      return content.length;
+    }),
 
-  getFileUri(name) {
-    const file = getFile(name);
-    return Promise.resolve(file.exists ? file.uri : null);
-  },
+  getFileUri: (name) =>
+    toPromise(() => {
+      const file = getFile(name);
+      return file.exists ? file.uri : null;
+    }),
 
   createUploadForm(name, { fileName, mimeType }) {
     const form = new FormData();
@@ -44,13 +54,13 @@ export const nativeFiles: FileStore = {
     return Promise.resolve(form);
   },
 
-  listFiles: () => Promise.resolve(mediaDirectory.list().map((entry) => entry.name)),
+  listFiles: () => toPromise(() => mediaDirectory.list().map((entry) => entry.name)),
 
-  deleteFile(name) {
-    const file = getFile(name);
-    if (file.exists) file.delete();
-    return Promise.resolve();
-  },
+  deleteFile: (name) =>
+    toPromise(() => {
+      const file = getFile(name);
+      if (file.exists) file.delete();
+    }),
 };
 
 export function deleteTemporaryFile(uri: string): void {

@@ -1,6 +1,7 @@
 import {
   combineCropChecks,
   getSeason,
+  isTimeZone,
   type Message,
   type Recommendation,
   type User,
@@ -118,7 +119,11 @@ const toUnsentMessage = weakMapMemoize((entry: MessageEntry, user: User): FeedMe
     recommendation: null,
     event: null,
     isRedacted: false,
-    season: getSeason(new Date(entry.composedAt), user.timeZone),
+    // Another phone may have set a time zone that this phone's older system does not know.
+    season: getSeason(
+      new Date(entry.composedAt),
+      isTimeZone(user.timeZone) ? user.timeZone : 'UTC',
+    ),
     composedAt: entry.composedAt,
     createdAt: entry.composedAt,
     ...getUnsentContent(entry, user),
