@@ -9,6 +9,7 @@ const UNTRANSPILED_PACKAGES = [
   '@reduxjs',
   'immer',
   'react-redux',
+  'yoga-layout',
 ];
 
 module.exports = {

@@ -44,6 +44,14 @@ test('iOS has only the translated usage descriptions, and no background audio or
   expect(infoPlist.UIBackgroundModes.sort()).toEqual(['fetch', 'processing']);
 });
 
+test('the layout is not mirrored on a phone with a right-to-left language', () => {
+  expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  expect(config._internal.modResults.android.strings.resources.string).toContainEqual({
+    $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+    _: 'false',
+  });
+});
+
 test('the build settings reach the app and the manifest', () => {
   expect(config.scheme).toBe(APP_SCHEME);
   expect(config.extra).toMatchObject({
