@@ -14,7 +14,12 @@ export type RecommendationInput = Omit<PostRecommendationRequest, 'clientId'>;
 export type OutboxOperation =
   | { type: 'createPlot'; input: PlotInput; isEdited: boolean }
   | { type: 'sendMessage'; content: MessageContent }
-  | { type: 'postRecommendation'; input: RecommendationInput }
+  | {
+      type: 'postRecommendation';
+      input: RecommendationInput;
+      /** Stored before the first request, whose response may be lost. */
+      wasAttempted?: boolean;
+    }
   | { type: 'completeTreatment'; event: Extract<FeedEvent, { type: 'treatmentCompleted' }> }
   | {
       type: 'withdrawRecommendation';

@@ -1,4 +1,4 @@
-import type { Recommendation, TreatmentItem } from '@plotside/contract';
+import { errorStatuses, type Recommendation, type TreatmentItem } from '@plotside/contract';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectUnsentMessages, type FeedMessage } from './feed';
 import { preparePlot } from './plot-preparation';
@@ -74,3 +74,18 @@ export const selectUnsentCompletion = (state: RootState, plotId: string, treatme
   selectUnsentMessages(state, plotId).find(
     ({ event }) => event?.type === 'treatmentCompleted' && event.treatmentId === treatmentId,
   );
+
+export function selectRecommendationEntry(state: RootState, plotId: string, messageId: string) {
+  const entry = state.outbox[plotId]?.find(({ id }) => id === messageId);
+  return entry?.type === 'postRecommendation' ? entry : undefined;
+}
+
+/** Whether the server certainly lacks a recommendation: no request was made, or it answered 4xx. */
+export function selectIsUndelivered(state: RootState, plotId: string, messageId: string): boolean {
+  const entry = selectRecommendationEntry(state, plotId, messageId);
+  if (!entry) return false;
+  const isRefused = Object.entries(errorStatuses).some(
+    ([code, status]) => code === entry.failureCode && status < 500,
+  );
+  return isRefused || !entry.wasAttempted;
+}

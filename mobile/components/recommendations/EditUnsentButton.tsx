@@ -10,15 +10,13 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { getLanguage } from '@/i18n';
 import { saveRecommendationForm, selectRecommendationForm } from '@/store/drafts';
 import { deleteUnsentMessage } from '@/store/outbox';
-import type { RootState } from '@/store/root-reducer';
+import { selectRecommendationEntry } from '@/store/recommendations';
 import { createFormValues } from './recommendation-form';
 
-function selectQueuedReason(state: RootState, { id, plotId }: Recommendation): string {
-  const entry = state.outbox[plotId]?.find((candidate) => candidate.id === id);
-  return (entry?.type === 'postRecommendation' && entry.input.withdrawalReason) || '';
-}
-
-/** Moves a queued or failed recommendation from the outbox back into the form. */
+/**
+ * Moves a recommendation from the outbox back into the form. It requires `selectIsUndelivered`;
+ * otherwise the farmer could get both versions as valid plans.
+ */
 export function EditUnsentButton({ recommendation }: { recommendation: Recommendation }) {
   const { t } = useTranslation('recommendations');
   const dispatch = useAppDispatch();
@@ -26,7 +24,9 @@ export function EditUnsentButton({ recommendation }: { recommendation: Recommend
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { plotId, messageId, replacedRecommendationId: originalId } = recommendation;
   const hasDraft = useAppSelector((state) => !!selectRecommendationForm(state, plotId, originalId));
-  const withdrawalReason = useAppSelector((state) => selectQueuedReason(state, recommendation));
+  const withdrawalReason = useAppSelector(
+    (state) => selectRecommendationEntry(state, plotId, messageId)?.input.withdrawalReason ?? '',
+  );
 
   const editing = useAsyncAction(async () => {
     setIsDialogOpen(false);

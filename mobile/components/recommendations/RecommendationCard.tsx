@@ -13,6 +13,7 @@ import { shadows } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppSelector } from '@/hooks/useStore';
 import type { FeedMessage } from '@/store/feed';
+import { selectIsUndelivered } from '@/store/recommendations';
 import { EditUnsentButton } from './EditUnsentButton';
 import { RecommendationActions } from './RecommendationActions';
 import { RecommendationNotices } from './RecommendationNotices';
@@ -49,11 +50,13 @@ function CardHeader({ recommendation }: { recommendation: Recommendation }) {
 export function RecommendationCard({ message, footer, onLongPress }: RecommendationCardProps) {
   const { t } = useTranslation(['recommendations', 'treatments']);
   const canAdvise = useAppSelector((state) => selectCanAdvise(state, message.plotId));
+  const isUndelivered = useAppSelector((state) =>
+    selectIsUndelivered(state, message.plotId, message.id),
+  );
   const { recommendation } = message;
   if (!recommendation) return null;
   const { diagnosis, items, withdrawnAt, withdrawalReason } = recommendation;
   const isSent = message.localStatus === 'sent';
-  const isEditable = message.localStatus === 'queued' || message.localStatus === 'failed';
   return (
     // Not a control itself: screen readers must reach the buttons inside it.
     <Touchable
@@ -88,14 +91,14 @@ export function RecommendationCard({ message, footer, onLongPress }: Recommendat
         ))}
         {!isSent && (
           <Text size="label" weight="semibold" color="warning">
-            {t('card.unsent')}
+            {t(isUndelivered ? 'card.unsent' : 'card.unconfirmed')}
           </Text>
         )}
         {canAdvise && isSent && !withdrawnAt && (
           // The key discards the dialog's state when the list recycles this card.
           <RecommendationActions key={message.key} recommendation={recommendation} />
         )}
-        {canAdvise && isEditable && (
+        {canAdvise && isUndelivered && (
           <EditUnsentButton key={message.key} recommendation={recommendation} />
         )}
         {footer}

@@ -41,6 +41,7 @@ export const outboxSlice = createSlice({
     attemptStarted(outbox, { payload }: PayloadAction<EntryReference>) {
       const entry = findEntry(outbox, payload);
       if (entry) entry.status = 'sending';
+      if (entry?.type === 'postRecommendation') entry.wasAttempted = true;
     },
     attemptEnded(outbox, { payload }: PayloadAction<EntryReference>) {
       const entry = findEntry(outbox, payload);

@@ -68,6 +68,13 @@ async function deliverRecommendation(
   context: SessionContext,
   entry: OutboxEntry<'postRecommendation'>,
 ) {
+  const isQueued = await context.database.write(async (sql) => {
+    const stored = await outboxTable.findById(sql, entry.id);
+    if (stored?.type !== 'postRecommendation') return false;
+    await outboxTable.upsertRows(sql, [{ ...stored, wasAttempted: true }]);
+    return true;
+  });
+  if (!isQueued) return;
   const request = { params: { id: entry.plotId }, body: { clientId: entry.id, ...entry.input } };
   await saveMessage(context, await context.api.callRoute('postRecommendation', request));
 }
