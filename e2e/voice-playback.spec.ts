@@ -31,17 +31,27 @@ function createSilence(durationSec) {
   return Buffer.concat([...header, samples]);
 }
 
-/** Sends a note whose download is replaced by silence, which spares recording it in real time. */
-async function sendNote(page, sender, plotId, text, durationSec) {
+async function sendNote(sender, plotId, text, durationSec) {
   const key = await sender.uploadFile(WEBM_HEADER, 'voice.webm');
-  await page.route(`**/media/${key}`, (route) =>
+  return sender.sendMessage({ plotId, kind: 'voice', mediaKeys: [key], durationSec, text });
+}
+
+/** Opens the feed with each note's download replaced by silence, which spares recording it. */
+async function openFeedWithNotes(openPhone, account, notes) {
+  // Unread notes would be downloaded at sign-in.
+  const { plotId: id, sequence } = notes.at(-1);
+  await account.callRoute('markPlotRead', { params: { id }, body: { sequence } });
+  const { page } = await openPhone({ account });
+  const findNote = (url) => notes.find(({ mediaKeys }) => String(url).endsWith(mediaKeys[0]));
+  await page.route(findNote, (route) =>
     route.fulfill({
-      body: createSilence(durationSec),
+      body: createSilence(findNote(route.request().url()).durationSec),
       contentType: 'audio/wav',
       headers: { 'access-control-allow-origin': '*' },
     }),
   );
-  return sender.sendMessage({ plotId, kind: 'voice', mediaKeys: [key], durationSec, text });
+  await openFeed(page);
+  return page;
 }
 
 /** Resolves to a function that lists the rate of every audio element that is playing. */
@@ -70,11 +80,11 @@ test('one note plays at a time, with seek and speed, until the feed is left', as
   openPhone,
 }) => {
   const { farmer, technician, plot } = await server.createConversation();
-  const { page } = await openPhone({ account: farmer });
-  await sendNote(page, technician, plot.id, 'Short note', 1);
-  await sendNote(page, technician, plot.id, 'Second note', 120);
-  await sendNote(page, technician, plot.id, 'Third note', 120);
-  await openFeed(page);
+  const page = await openFeedWithNotes(openPhone, farmer, [
+    await sendNote(technician, plot.id, 'Short note', 1),
+    await sendNote(technician, plot.id, 'Second note', 120),
+    await sendNote(technician, plot.id, 'Third note', 120),
+  ]);
   const listPlayingRates = await observePlayback(page);
   const [second, third] = [getMessageRow(page, 'Second note'), getMessageRow(page, 'Third note')];
 
@@ -110,7 +120,7 @@ test('playback and pictures stay with their messages through 100 recycled rows',
   openPhone,
 }) => {
   const { farmer, technician, plot } = await server.createConversation();
-  const { page } = await openPhone({ account: farmer });
+  const notes = [];
   // A photo's width identifies it.
   for (let index = 0; index < 50; index++) {
     const photo = sharp({
@@ -123,10 +133,9 @@ test('playback and pictures stay with their messages through 100 recycled rows',
       mediaKeys: [key],
       text: `Width ${100 + index}`,
     });
-    const { sequence } = await sendNote(page, technician, plot.id, `Note ${index}.`, 120);
-    await farmer.callRoute('markPlotRead', { params: { id: plot.id }, body: { sequence } });
+    notes.push(await sendNote(technician, plot.id, `Note ${index}.`, 120));
   }
-  await openFeed(page);
+  const page = await openFeedWithNotes(openPhone, farmer, notes);
   const playingNote = getMessageRow(page, 'Note 49.');
   await playingNote.getByRole('button', { name: 'Play' }).click();
   await expect.poll(() => getPosition(playingNote)).toBeGreaterThan(0);

@@ -3,10 +3,11 @@ import tokens from '@/tailwind.tokens.json' with { type: 'json' };
 
 /** Imitates the system's text size setting, which scales text and nothing else. */
 export async function applyTextScale(page: Page, scale: number): Promise<void> {
-  const rules = Object.entries(tokens.fontSize).map(
-    ([name, [fontSize, lineHeight]]) =>
-      `.text-${name} { font-size: calc(${fontSize} * ${scale}) !important; line-height: calc(${lineHeight} * ${scale}) !important; }`,
-  );
+  const rules = Object.entries(tokens.fontSize).map(([name, token]) => {
+    const [fontSize, lineHeight] = [token].flat();
+    const scaledLineHeight = lineHeight ? `calc(${lineHeight} * ${scale})` : 'normal';
+    return `.text-${name} { font-size: calc(${fontSize} * ${scale}) !important; line-height: ${scaledLineHeight} !important; }`;
+  });
   await page.addStyleTag({ content: rules.join('\n') });
 }
 

@@ -59,7 +59,7 @@ export function DraftPhotoStrip({
   const isAdvisor = useAppSelector(selectIsAdvisor);
   const freeCount = limits.photosPerMessage - photos.length;
   return (
-    <View className="-mx-1 flex-row items-start">
+    <View className="-mx-1 -my-2 flex-row items-start">
       {photos.map((photo, index) => {
         const status = getTileStatus(photo, isAdvisor);
         const isSelected = photo.id === selectedId;

@@ -1,8 +1,6 @@
 import { limits } from '@plotside/contract';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { ScreenProps } from '@/app/routes';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
@@ -10,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useAppSelector } from '@/hooks/useStore';
 import { translateError } from '@/i18n/errors';
@@ -29,14 +28,34 @@ export function PhotoReviewScreen({ route }: ScreenProps<'PhotoReview'>) {
   const review = usePhotoReview(plotId);
   const { photos, pendingCount, selectedPhoto, flaggedPhoto, isSending } = review;
   const isPreparing = pendingCount > 0;
-  const scrollView = useRef<ScrollView>(null);
-  // The notices come last, and must be visible on a small screen.
-  const revealNotices = () => scrollView.current?.scrollToEnd({ animated: false });
 
   const hasPlot = useAppSelector((state) => selectPlot(state, plotId) !== undefined);
   useEffect(() => {
     if (!hasPlot) goBack();
   }, [hasPlot, goBack]);
+
+  const buttons = (
+    <>
+      {flaggedPhoto && (
+        <Button
+          icon="camera-outline"
+          label={t('retake')}
+          isDisabled={isSending || isPreparing}
+          onPress={() => picker.pickPhotos('camera', flaggedPhoto.id)}
+        />
+      )}
+      <Button
+        // A press that began on Send must not end on Send anyway.
+        key={flaggedPhoto ? 'sendAnyway' : 'send'}
+        variant={flaggedPhoto ? 'secondary' : 'primary'}
+        icon={flaggedPhoto ? undefined : 'send'}
+        label={t(flaggedPhoto ? 'sendAnyway' : 'send')}
+        isPending={isSending}
+        isDisabled={isPreparing || photos.every(({ failureCode }) => failureCode)}
+        onPress={review.sendPhotos}
+      />
+    </>
+  );
 
   return (
     <Screen>
@@ -58,63 +77,32 @@ export function PhotoReviewScreen({ route }: ScreenProps<'PhotoReview'>) {
         }
       />
       <OfflineBanner isQueueing />
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <ScrollView
-          ref={scrollView}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ flexGrow: 1 }}
-          onContentSizeChange={revealNotices}
-        >
-          <View className="grow gap-2 px-4 pt-2">
-            <DraftPreview photo={selectedPhoto} isPreparing={isPreparing} />
-            <DraftPhotoStrip
-              photos={photos}
-              pendingCount={pendingCount}
-              selectedId={selectedPhoto?.id}
-              onSelect={review.selectPhoto}
-              onAdd={isSending ? undefined : picker.openSheet}
-            />
-            <ErrorNotice message={review.errorMessages.join('\n')} />
-            {photos.map(({ id, failureCode: code }, index) => (
-              <ErrorNotice
-                key={id}
-                message={
-                  code && t('refused', { number: index + 1, reason: translateError({ code }) })
-                }
-              />
-            ))}
-            {flaggedPhoto && (
-              <Notice
-                tone="warning"
-                icon="camera-retake-outline"
-                title={t('notCrop.title')}
-                description={t('notCrop.advice')}
-              />
-            )}
-          </View>
-        </ScrollView>
-        <View className="gap-3 px-4 pb-4 pt-3">
-          <CaptionField plotId={plotId} />
-          {flaggedPhoto && (
-            <Button
-              icon="camera-outline"
-              label={t('retake')}
-              isDisabled={isSending || isPreparing}
-              onPress={() => picker.pickPhotos('camera', flaggedPhoto.id)}
-            />
-          )}
-          <Button
-            // A press that began on Send must not end on Send anyway.
-            key={flaggedPhoto ? 'sendAnyway' : 'send'}
-            variant={flaggedPhoto ? 'secondary' : 'primary'}
-            icon={flaggedPhoto ? undefined : 'send'}
-            label={t(flaggedPhoto ? 'sendAnyway' : 'send')}
-            isPending={isSending}
-            isDisabled={isPreparing || photos.every(({ failureCode }) => failureCode)}
-            onPress={review.sendPhotos}
+      <ScrollContent footer={buttons}>
+        <DraftPreview photo={selectedPhoto} isPreparing={isPreparing} />
+        <DraftPhotoStrip
+          photos={photos}
+          pendingCount={pendingCount}
+          selectedId={selectedPhoto?.id}
+          onSelect={review.selectPhoto}
+          onAdd={isSending ? undefined : picker.openSheet}
+        />
+        <ErrorNotice message={review.errorMessages.join('\n')} />
+        {photos.map(({ id, failureCode: code }, index) => (
+          <ErrorNotice
+            key={id}
+            message={code && t('refused', { number: index + 1, reason: translateError({ code }) })}
           />
-        </View>
-      </KeyboardAvoidingView>
+        ))}
+        {flaggedPhoto && (
+          <Notice
+            tone="warning"
+            icon="camera-retake-outline"
+            title={t('notCrop.title')}
+            description={t('notCrop.advice')}
+          />
+        )}
+        <CaptionField plotId={plotId} />
+      </ScrollContent>
       <PhotoSourceSheet picker={picker} />
     </Screen>
   );

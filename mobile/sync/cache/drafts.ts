@@ -1,5 +1,5 @@
 import type { Transaction } from '@/database/connection';
-import { draftsTable, type Draft } from '@/database/drafts';
+import { draftsTable, EMPTY_DRAFT, type Draft } from '@/database/drafts';
 import { draftChanged } from '@/store/slices/drafts';
 import type { ClientContext } from '../context';
 
@@ -22,8 +22,10 @@ export async function clearDraftFields(
   plotId: string,
   resetValues: DraftChanges,
 ): Promise<void> {
-  const draft = context.getState().drafts[plotId];
-  if (!draft) return;
+  const storedDraft = context.getState().drafts[plotId];
+  // Every other reset value is the default, which needs no row.
+  if (!storedDraft && !resetValues.isRetakeDeclined) return;
+  const draft = storedDraft ?? { ...EMPTY_DRAFT, id: plotId };
   await draftsTable.upsertRows(sql, [{ ...draft, ...resetValues }]);
   sql.afterCommit(() => {
     const latestDraft = context.getState().drafts[plotId] ?? draft;
