@@ -21,11 +21,13 @@ export function NativePinMap({ pin, accessibilityLabel, onPinChange }: PinMapPro
   const mapRef = useRef<MapView>(null);
   const lat = pin?.lat;
   const lng = pin?.lng;
+  const isEditable = !!onPinChange;
 
   useEffect(() => {
-    if (lat !== undefined && lng !== undefined)
+    // A pin that the user places is already in view, at the zoom that they chose.
+    if (!isEditable && lat !== undefined && lng !== undefined)
       mapRef.current?.animateToRegion(getPinRegion(lat, lng));
-  }, [lat, lng]);
+  }, [isEditable, lat, lng]);
 
   const movePin = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }) =>
     onPinChange?.({ lat: coordinate.latitude, lng: coordinate.longitude });
@@ -38,14 +40,14 @@ export function NativePinMap({ pin, accessibilityLabel, onPinChange }: PinMapPro
       mapType="hybrid"
       initialRegion={pin ? getPinRegion(pin.lat, pin.lng) : WORLD_REGION}
       toolbarEnabled={false}
-      scrollEnabled={!!onPinChange}
+      scrollEnabled={isEditable}
       onPress={movePin}
     >
       {pin && (
         <Marker
           coordinate={{ latitude: pin.lat, longitude: pin.lng }}
           pinColor={colors['brand-start']}
-          draggable={!!onPinChange}
+          draggable={isEditable}
           onDragEnd={movePin}
         />
       )}

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import postcss from 'postcss';
 import { Platform } from 'react-native';
-import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+import { getWarnings, registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import tailwind from 'tailwindcss';
 
 let css;
@@ -16,4 +16,9 @@ export async function registerNativeStyles() {
   css ??= (await processor.process(readFileSync(inputPath), { from: inputPath })).css;
   setupAllComponents();
   registerCSS(css, { inlineRem: 16 });
+}
+
+/** Lists the rendered classes that a phone ignores. It draws no focus outline to remove. */
+export function listUnsupportedClasses() {
+  return [...getWarnings().keys()].filter((className) => className !== 'outline-none');
 }

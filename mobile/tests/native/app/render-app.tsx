@@ -23,13 +23,6 @@ jest.mock('expo-sqlite', () => ({
     return createSqliteConnection(new Database());
   },
 }));
-jest.mock('react-native-maps', () => {
-  const { View } = jest.requireActual('react-native');
-  class MapView extends View {
-    animateToRegion() {}
-  }
-  return { __esModule: true, default: MapView, Marker: View };
-});
 jest.mock('socket.io-client', () => ({
   io() {
     const socket = new (jest.requireActual('node:events'))();

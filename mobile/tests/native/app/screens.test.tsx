@@ -7,7 +7,7 @@ import { screenGroups } from '@/app/screens';
 import { sendText } from '@/store/messages';
 import { addDraftPhoto } from '@/store/photos';
 import { invite, photoMessage, plotId, recommendation, users } from './fixtures';
-import { registerNativeStyles } from './native-styles';
+import { listUnsupportedClasses, registerNativeStyles } from './native-styles';
 import { findLayoutDifferences } from './yoga-layout';
 
 const INVITE_TEXT = 'Demo Technician invites you to Demo Cooperative';
@@ -199,6 +199,7 @@ test.each(rows)(
       await screen.findByText(text);
     }
     expect(await act(() => findLayoutDifferences(screen.toJSON()))).toEqual([]);
+    expect(listUnsupportedClasses()).toEqual([]);
   },
 );
 
