@@ -1,3 +1,4 @@
+import PQueue from 'p-queue';
 import { purgeCodesJob } from './auth/jobs';
 import { authHandlers } from './auth/routes';
 import type { ServerContext } from './context';
@@ -82,7 +83,10 @@ export async function createServer(dependencies: ServerDependencies): Promise<Pl
     database,
     realtime: new Realtime(io, database),
     appendQueue: new AppendQueue(database),
+    runningHandlers: new PQueue(),
   };
+  // These hooks run in reverse order, so the cluster adapter still relays a handler's last events.
+  http.addHook('onClose', () => context.runningHandlers.onIdle());
   registerRoutes(http, context, routeHandlers);
   registerSocketHandlers(io, context);
   const stopJobRunner = await startJobRunner(context, jobs);

@@ -1,19 +1,16 @@
 import { createHash } from 'node:crypto';
 import type { FastifyReply } from 'fastify';
 
-/**
- * Sends `value` as JSON with `digest` as its ETag, or 304 if the request's If-None-Match has that
- * tag.
- */
-export function sendConditionalJson(
+/** Sets `digest` as the ETag and returns `value`, or sets 304 if If-None-Match has that tag. */
+export function applyEntityTag<Value extends object>(
   reply: FastifyReply,
-  value: object,
+  value: Value,
   digest = createHash('sha1').update(JSON.stringify(value)).digest('base64url'),
-): FastifyReply {
+): Value | undefined {
   const entityTag = `"${digest}"`;
   // Weak, because the same value may be sent with different content encodings.
   reply.header('etag', `W/${entityTag}`);
-  return reply.request.headers['if-none-match']?.includes(entityTag)
-    ? reply.code(304).send()
-    : reply.send(value);
+  if (!reply.request.headers['if-none-match']?.includes(entityTag)) return value;
+  reply.code(304);
+  return undefined;
 }

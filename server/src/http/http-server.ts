@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import { ApiError } from '@plotside/contract';
+import { ApiError, limits } from '@plotside/contract';
 import fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,
@@ -32,6 +32,8 @@ export async function createHttpServer({
     trustProxy: settings.trustedProxies,
     bodyLimit: JSON_BODY_LIMIT_BYTES,
     frameworkErrors: sendError,
+    // Fastify's own 503 has a body that is not an `ErrorResponse`.
+    return503OnClosing: false,
   });
   await http.register(cors, {
     origin: settings.allowedOrigins,
@@ -51,6 +53,8 @@ export async function createHttpServer({
   http.addHook('preClose', (done) => {
     // A connection that is busy now would otherwise delay the close by a whole keep-alive period.
     http.server.keepAliveTimeout = 1;
+    // A client that has lost its signal never ends its request.
+    setTimeout(() => http.server.closeAllConnections(), limits.requestTimeoutMs).unref();
     done();
   });
   http.setErrorHandler(sendError);

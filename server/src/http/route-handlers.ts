@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import {
   apiRoutes,
   type ParsedRouteRequest,
@@ -15,12 +16,21 @@ type RouteCall<Name extends RouteName> = ParsedRouteRequest<Name> & {
   actor: (typeof apiRoutes)[Name] extends { isPublic: true } ? undefined : Actor;
 };
 
-/** One handler per route of the contract. A handler that sends its own response returns `reply`. */
+type ResponseBody<Name extends RouteName> = (typeof apiRoutes)[Name] extends {
+  fileTransfer: 'download';
+}
+  ? Readable
+  : RouteResponse<Name>;
+
+/**
+ * One handler per route of the contract. It returns the body, or `undefined` with a 304. It never
+ * returns `reply`, a thenable that stays pending if the client disconnects.
+ */
 export type RouteHandlers = {
   [Name in RouteName]: (
     context: ServerContext,
     call: RouteCall<Name>,
-  ) => Promise<RouteResponse<Name> | FastifyReply>;
+  ) => Promise<ResponseBody<Name> | undefined>;
 };
 
 type UntypedHandler = (context: ServerContext, call: unknown) => Promise<unknown>;
@@ -37,23 +47,25 @@ export function registerRoutes(
 ): void {
   for (const [name, handler] of Object.entries(handlers) as [RouteName, UntypedHandler][]) {
     const route: RouteDefinition = apiRoutes[name];
+    const handleRequest = async (request: FastifyRequest, reply: FastifyReply) => {
+      const actor = route.isPublic
+        ? undefined
+        : await authenticateToken(context.database, getBearerToken(request));
+      const result = await handler(context, {
+        request,
+        reply,
+        actor,
+        params: route.params?.parse(request.params),
+        query: route.query?.parse(request.query),
+        body: route.body?.parse(request.body),
+      });
+      if (!route.response && !route.fileTransfer) reply.code(204);
+      return result;
+    };
     http.route({
       method: route.method,
       url: route.path,
-      async handler(request, reply) {
-        const actor = route.isPublic
-          ? undefined
-          : await authenticateToken(context.database, getBearerToken(request));
-        const result = await handler(context, {
-          request,
-          reply,
-          actor,
-          params: route.params?.parse(request.params),
-          query: route.query?.parse(request.query),
-          body: route.body?.parse(request.body),
-        });
-        return route.response || route.fileTransfer ? result : reply.code(204).send();
-      },
+      handler: (request, reply) => context.runningHandlers.add(() => handleRequest(request, reply)),
     });
   }
 }

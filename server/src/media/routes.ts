@@ -45,14 +45,13 @@ export const mediaHandlers = {
     if (range) {
       reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${byteCount}`);
     }
-    return reply
-      .headers({
-        'content-type': query.variant ? THUMBNAIL_CONTENT_TYPE : media.contentType,
-        'content-length': range ? range.end - range.start + 1 : byteCount,
-        'accept-ranges': 'bytes',
-        'cache-control': 'private, max-age=31536000, immutable',
-        vary: 'Authorization, Origin',
-      })
-      .send(stream);
+    reply.headers({
+      'content-type': query.variant ? THUMBNAIL_CONTENT_TYPE : media.contentType,
+      'content-length': range ? range.end - range.start + 1 : byteCount,
+      'accept-ranges': 'bytes',
+      'cache-control': 'private, max-age=31536000, immutable',
+      vary: 'Authorization, Origin',
+    });
+    return stream;
   },
 } satisfies Partial<RouteHandlers>;

@@ -1,5 +1,5 @@
 import { getPlotListDigest } from '@plotside/contract';
-import { sendConditionalJson } from '../http/conditional-response';
+import { applyEntityTag } from '../http/conditional-response';
 import type { RouteHandlers } from '../http/route-handlers';
 import { closePlot, createPlot, deletePlot, markPlotRead, reopenPlot, updatePlot } from './service';
 import { listPlots } from './summaries';
@@ -7,7 +7,7 @@ import { listPlots } from './summaries';
 export const plotHandlers = {
   async listPlots({ database }, { actor, reply }) {
     const list = await listPlots(database, actor);
-    return sendConditionalJson(reply, list, getPlotListDigest(list));
+    return applyEntityTag(reply, list, getPlotListDigest(list));
   },
   createPlot: (context, { actor, body }) => createPlot(context, actor, body),
   updatePlot: (context, { actor, params, body }) => updatePlot(context, actor, params.id, body),

@@ -56,7 +56,8 @@ function handleSends(context: ServerContext, socket: ClientSocket): void {
 
   socket.on('message:send', (...values) => {
     const acknowledge = values.find((value): value is Acknowledge => typeof value === 'function');
-    void enqueueSend(values[0])
+    void context.runningHandlers
+      .add(() => enqueueSend(values[0]), { throwOnTimeout: true })
       .catch((error) => toApiError(error, context.logger).toResponse())
       .then(acknowledge);
   });
@@ -64,7 +65,10 @@ function handleSends(context: ServerContext, socket: ClientSocket): void {
 
 export function registerSocketHandlers(io: SocketServer, context: ServerContext): void {
   const authenticateSocket = (socket: ClientSocket) =>
-    authenticateToken(context.database, socket.handshake.auth.token);
+    context.runningHandlers.add(
+      () => authenticateToken(context.database, socket.handshake.auth.token),
+      { throwOnTimeout: true },
+    );
 
   io.use((socket, next) => {
     authenticateSocket(socket).then(

@@ -1,4 +1,4 @@
-import { sendConditionalJson } from '../http/conditional-response';
+import { applyEntityTag } from '../http/conditional-response';
 import type { RouteHandlers } from '../http/route-handlers';
 import { deleteAccount } from './deletion';
 import { assignFarmer, listMembers, removeTechnician } from './members';
@@ -6,7 +6,7 @@ import { getProfile, updateProfile } from './profile';
 
 export const userHandlers = {
   getProfile: async ({ database }, { actor, reply }) =>
-    sendConditionalJson(reply, await getProfile(database, actor.id)),
+    applyEntityTag(reply, await getProfile(database, actor.id)),
   updateProfile: (context, { actor, body }) => updateProfile(context, actor.id, body),
   deleteAccount: (context, { actor }) => deleteAccount(context, actor.id),
   listMembers: async ({ database }, { actor }) => ({ members: await listMembers(database, actor) }),
