@@ -42,7 +42,7 @@ export interface ByteRange {
 }
 
 export interface MediaStorage {
-  /** Resolves once the whole file is durable. */
+  /** Resolves once the whole file is durable. After a failure, `deleteFile` removes any part of it. */
   writeFile(name: string, content: Buffer): Promise<void>;
   /** Resolves to `null` when the file does not exist. */
   readFile(name: string, range?: ByteRange): Promise<Readable | null>;

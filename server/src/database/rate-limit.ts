@@ -42,15 +42,16 @@ export function consumeRateLimit(
   return consumeQuota(database, name, rateLimits[name], subject, amount);
 }
 
-/** Returns one unit to the counter `name` of `subject`, after the counted action failed. */
+/** Returns `amount` to the counter `name` of `subject`, after the counted action failed. */
 export async function refundQuota(
   database: Database,
   name: string,
   subject: string,
+  amount = 1,
 ): Promise<void> {
   await database
     .updateTable('rateLimits')
-    .set({ consumed: sql`greatest(consumed - 1, 0)` })
+    .set({ consumed: sql`greatest(consumed - ${amount}, 0)` })
     .where('key', '=', `${name}:${subject}`)
     .execute();
 }

@@ -19,7 +19,10 @@ const codesByStatus: Partial<Record<number, ErrorCode>> = {
 
 /** Maps anything that a handler throws to an API error. An unexpected one is logged, not exposed. */
 export function toApiError(error: unknown, logger: Pick<BaseLogger, 'error'>): ApiError {
-  if (error instanceof ApiError) return error;
+  if (error instanceof ApiError) {
+    if (error.code === 'storageFull') logger.error(error.message);
+    return error;
+  }
   if (error instanceof z.ZodError) {
     const issues = error.issues.slice(0, REPORTED_ISSUE_COUNT);
     const descriptions = issues.map(

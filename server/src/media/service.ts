@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Actor } from '../auth/sessions';
 import type { ServerContext } from '../context';
-import { consumeRateLimit } from '../database/rate-limit';
+import { consumeRateLimit, refundQuota } from '../database/rate-limit';
 import { lockActor } from '../plots/visibility';
 import { getStorageName } from './file-names';
 import { deleteMediaFiles } from './jobs';
@@ -49,6 +49,8 @@ export async function storeUpload(
   } catch (error) {
     await deleteMediaFiles(mediaStorage, key);
     await database.deleteFrom('media').where('key', '=', key).execute();
+    // A phone repeats the upload until the disk has space, and must have its quota left by then.
+    await refundQuota(database, 'uploadBytesPerUser', actor.id, upload.content.length);
     throw error;
   }
 }

@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { ApiError } from '@plotside/contract';
 import type { MediaStorage } from '../dependencies';
@@ -19,14 +18,11 @@ export function createDiskStorage(mediaDirectory: string): MediaStorage {
   return {
     async writeFile(name, content) {
       const filePath = resolvePath(name);
-      const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
       try {
         await mkdir(path.dirname(filePath), { recursive: true, mode: 0o700 });
-        await writeFile(temporaryPath, content, { flush: true, mode: 0o600 });
-        await rename(temporaryPath, filePath);
+        await writeFile(filePath, content, { flush: true, mode: 0o600 });
         await syncDirectory(path.dirname(filePath));
       } catch (error) {
-        await rm(temporaryPath, { force: true });
         throw hasErrorCode(error, 'ENOSPC', 'EDQUOT')
           ? new ApiError('storageFull', 'MEDIA_DIRECTORY has no free space')
           : error;

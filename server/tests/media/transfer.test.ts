@@ -4,9 +4,13 @@ import http from 'node:http';
 import { ApiError, limits, rateLimits } from '@plotside/contract';
 import { startTestServer } from '@plotside/dev/testing/test-server';
 import { afterAll, expect, test, vi } from 'vitest';
+import { createLogger } from '../../src/logger';
 import { createMp4, expectRefusal, uploadPhoto, waitUntil } from '../support/conversation';
 
-const server = await startTestServer();
+const errorLines = [];
+const server = await startTestServer({
+  logger: createLogger('error', { write: (line) => errorLines.push(line) }),
+});
 afterAll(() => server.stop());
 const farmer = await server.createAccount('farmer');
 
@@ -124,7 +128,7 @@ test.each(['uploadsPerUser', 'uploadBytesPerUser'])('%s is enforced', async (nam
   await expectRefusal(uploadPhoto(uploader), 'rateLimited');
 });
 
-test('a disk that fills during an upload gives storageFull and keeps nothing of it', async () => {
+test('a disk that fills during an upload is logged, and the upload leaves nothing and costs no quota', async () => {
   const { farmer, plot } = await server.createConversation();
   const { mediaStorage, database } = server.context;
   const filesBefore = await listStoredFiles();
@@ -139,6 +143,14 @@ test('a disk that fills during an upload gives storageFull and keeps nothing of 
   expect(
     await database.selectFrom('media').select('key').where('uploaderId', '=', farmer.id).execute(),
   ).toEqual([]);
+  expect(errorLines).toContainEqual(expect.stringContaining('No space'));
+  expect(
+    await database
+      .selectFrom('rateLimits')
+      .select('consumed')
+      .where('key', '=', `uploadBytesPerUser:${farmer.id}`)
+      .execute(),
+  ).toEqual([{ consumed: 0 }]);
   expect(await farmer.sendText(plot.id, 'Text needs no media disk')).toMatchObject({ sequence: 1 });
 
   fullDisk.mockRestore();
