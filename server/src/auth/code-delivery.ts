@@ -8,6 +8,8 @@ import type { CodeMessage } from '../dependencies';
 /** Leaves a slow link 4 s of the app's `requestTimeoutMs` to carry the refusal. */
 const DELIVERY_TIMEOUT_MS = 6000;
 const SMS_QUOTA = { name: 'smsPerDay', subject: 'server', windowSec: 86_400 };
+/** Invites stop at this share of the daily SMS total, so that people can still sign in. */
+const INVITE_SMS_SHARE = 0.5;
 
 /** Throws unless the operator's settings allow a message to `contact`. */
 export function assertDeliverable(
@@ -31,7 +33,8 @@ export async function deliverCode(
   const { channel } = message.contact;
   const { name, subject, windowSec } = SMS_QUOTA;
   if (channel === 'sms') {
-    const limit = { maximum: settings.smsDailyLimit, windowSec };
+    const share = message.purpose === 'invite' ? INVITE_SMS_SHARE : 1;
+    const limit = { maximum: Math.ceil(settings.smsDailyLimit * share), windowSec };
     await consumeQuota(database, name, limit, subject).catch((error: unknown) => {
       if (error instanceof ApiError) logger.warn('An SMS was refused by SMS_DAILY_LIMIT');
       throw error;

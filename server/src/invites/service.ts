@@ -4,13 +4,12 @@ import { lockContact, parseContact } from '../auth/contacts';
 import type { Actor } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
-import { enqueueJob } from '../database/job-queue';
 import { consumeRateLimit } from '../database/rate-limit';
 import { publishReassignments } from '../users/assignments';
 import { getProfile } from '../users/profile';
 import { findAccountByContact, getAccount, getMember, lockCooperative } from '../users/repository';
 import { applyInvite, getInviteEffect, getMembership } from './acceptance';
-import { deliverInviteJob } from './jobs';
+import { enqueueInviteDelivery } from './jobs';
 import { toInvite, upsertInvite, type InviteScope, type NewInvite } from './repository';
 
 export function getInviteScope({ id, role, cooperativeId }: Actor): InviteScope {
@@ -36,7 +35,7 @@ export async function issueInvite(transaction: Database, invite: NewInvite): Pro
     }
   }
   const row = await upsertInvite(transaction, invite);
-  await enqueueJob(transaction, deliverInviteJob, { inviteId: row.id });
+  await enqueueInviteDelivery(transaction, row.id);
   return toInvite(row);
 }
 

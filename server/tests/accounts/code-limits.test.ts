@@ -4,7 +4,8 @@ import { startTestServer } from '@plotside/dev/testing/test-server';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { createServer } from '../../src/app';
 import { createLogger } from '../../src/logger';
-import { createContact, expectRefusal, runSql } from './support';
+import { expectRefusal, waitUntil } from '../support/conversation';
+import { createContact, drainJobs, runSql } from './support';
 
 const otpSender = createRecordingOtpSender();
 const server = await startTestServer({
@@ -84,6 +85,26 @@ test('SMS goes to allowed countries only, up to the daily total, and e-mail cont
   for (const digit of [1, 2, 3]) await requestOtp(`+25471234567${digit}`);
   await expectRefusal(requestOtp('+254712345674'), 'rateLimited');
   await expect(requestOtp(createContact())).resolves.toBeUndefined();
+});
+
+test('invites leave part of the SMS total for sign-in, and the rest go out the next day', async () => {
+  const technician = await server.createAccount('technician');
+  const contacts = [1, 2, 3, 4].map((digit) => `+25471234568${digit}`);
+  const listInvited = () =>
+    contacts.filter((contact) => otpSender.getLatestCode(contact, 'invite'));
+  for (const contact of contacts) await technician.callRoute('createInvite', { body: { contact } });
+  await waitUntil(async () => {
+    const query = `select from graphile_worker.jobs where run_at > now() + interval '23 hours'`;
+    expect(await runSql(server, query)).toHaveLength(2);
+    expect(listInvited()).toHaveLength(2);
+  });
+  await expect(requestOtp(contacts[0])).resolves.toBeUndefined();
+
+  await runSql(server, 'update rate_limits set expires_at = now()');
+  await runSql(server, `update invites set expires_at = expires_at - interval '1 day'`);
+  await drainJobs(server);
+  expect(listInvited()).toEqual(contacts);
+  expect(otpSender.messages.at(-1).text).toContain('within 13 days');
 });
 
 test('a server with one channel offers and accepts only that one', async () => {

@@ -1,7 +1,8 @@
 import { startTestServer } from '@plotside/dev/testing/test-server';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { createLogger } from '../../src/logger';
-import { drainJobs, signIn, waitUntilPasses } from '../accounts/support';
+import { createContact, drainJobs, signIn } from '../accounts/support';
+import { waitUntil } from '../support/conversation';
 
 const sendNotification = vi.fn(async () => ({ invalidTokens: [] }));
 const server = await startTestServer({
@@ -56,7 +57,7 @@ test('a failed push is retried until it succeeds, across a restart', async () =>
   const { technician, plot } = await server.createConversation();
   sendNotification.mockRejectedValue(new Error('ECONNREFUSED'));
   await technician.callRoute('closePlot', { params: { id: plot.id } });
-  await waitUntilPasses(() => expect(sendNotification).toHaveBeenCalled());
+  await waitUntil(() => expect(sendNotification).toHaveBeenCalled());
   await server.restart(async () => void sendNotification.mockReset());
   await drainJobs(server);
   expect(listCalls('event')).toEqual(['plotClosed']);
@@ -83,4 +84,24 @@ test('only the expert whose push failed is tried again', async () => {
   const [failedId, succeededId, ...retriedIds] = listCalls('userId');
   expect(succeededId).not.toBe(failedId);
   expect(retriedIds).toEqual([failedId]);
+});
+
+test('a push does not wait for a backlog of invites to a hanging gateway', async () => {
+  const { technician, plot } = await server.createConversation();
+  const hangingCalls = [];
+  const sendCode = vi
+    .spyOn(server.otpSender, 'sendCode')
+    .mockImplementation(() => new Promise((resolve) => hangingCalls.push(resolve)));
+  const inviteCount = 24;
+  await Promise.all(
+    Array.from({ length: inviteCount }, () =>
+      technician.callRoute('createInvite', { body: { contact: createContact() } }),
+    ),
+  );
+  await technician.callRoute('closePlot', { params: { id: plot.id } });
+  for (const finishCall of hangingCalls) finishCall();
+  await waitUntil(() => expect(listCalls('event')).toEqual(['plotClosed']));
+  expect(hangingCalls.length).toBeLessThan(inviteCount);
+  sendCode.mockRestore();
+  for (const finishCall of hangingCalls) finishCall();
 });

@@ -163,7 +163,8 @@ begin
     where key = any(request.media_keys);
   end if;
   if is_report and request.kind = 'photo' then
-    perform graphile_worker.add_job('analyze-report', json_build_object('messageId', result.id));
+    perform graphile_worker.add_job('analyze-report', json_build_object('messageId', result.id),
+      priority => 1);
   end if;
   if is_notification_due then
     perform graphile_worker.add_job('notify-unread', json_build_object('plotId', plot.id),
