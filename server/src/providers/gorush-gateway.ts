@@ -17,6 +17,8 @@ const APNS_COLLAPSE_ID_LENGTH = 64;
 /** gorush passes on only the text of an APNs or FCM error. */
 const INVALID_TOKEN_PATTERN =
   /unregistered|NotRegistered|BadDeviceToken|ExpiredToken|entity was not found|not a valid FCM registration token/i;
+/** The token is from another build of the app, or the gateway has another app's credentials. */
+const APP_MISMATCH_PATTERN = /SenderId mismatch|DeviceTokenNotForTopic/i;
 
 // gorush answers 200 even when delivery fails; with `core.sync`, `logs` lists the failures.
 const responseSchema = z.object({
@@ -77,7 +79,12 @@ export function createGorushGateway(
       if (counts < devices.length) logger.warn('gorush dropped a push for a disabled platform');
 
       const failures = logs.filter(({ type }) => type === 'failed-push');
-      const retryable = failures.find(({ error }) => !INVALID_TOKEN_PATTERN.test(error));
+      const invalidFailures = failures.filter(({ error }) => INVALID_TOKEN_PATTERN.test(error));
+      // A retry alerts every device again, so a mismatch is retried only if none was reached.
+      const isAnyDelivered = counts > failures.length;
+      const retryable = failures
+        .filter((failure) => !invalidFailures.includes(failure))
+        .find(({ error }) => !(isAnyDelivered && APP_MISMATCH_PATTERN.test(error)));
       if (retryable) {
         // A network error quotes the APNs URL, which ends in the device token.
         const reason = devices.reduce(
@@ -86,7 +93,7 @@ export function createGorushGateway(
         );
         throw new Error(`The push gateway could not deliver: ${reason}`);
       }
-      const invalidTokens = failures.flatMap(
+      const invalidTokens = invalidFailures.flatMap(
         (failure) => devices[Number(failure.notif_id)]?.pushToken ?? [],
       );
       return { invalidTokens };

@@ -84,6 +84,13 @@ test.each([
   expect(await sendPush(await startGorush(errorsById))).toEqual({ invalidTokens });
 });
 
+test("another app's token is retried only if no device was reached, and is never dropped", async () => {
+  const errorsById = { 0: 'SenderId mismatch' };
+  expect(await sendPush(await startGorush(errorsById))).toEqual({ invalidTokens: [] });
+  const gateway = await startGorush({ ...errorsById, 1: 'DeviceTokenNotForTopic' });
+  await expect(sendPush(gateway)).rejects.toThrow('SenderId mismatch');
+});
+
 test('any other failure inside a 200 is an error, without the device token', async () => {
   const gateway = await startGorush({ 1: 'Post "/3/device/apns-token": i/o timeout' });
   await expect(sendPush(gateway)).rejects.toThrow('Post "/3/device/[token]": i/o timeout');
