@@ -9,7 +9,7 @@ import { migrateDatabase } from './database/migrate';
 import { issueInvite } from './invites/service';
 import { createLogger, describeError } from './logger';
 import { createOtpSender } from './providers/otp-sender';
-import { changeContact, removeExpert } from './users/operator';
+import { changeContact, removeAdmin, removeExpert } from './users/operator';
 
 interface InviteOptions {
   language: Language;
@@ -110,6 +110,15 @@ program
   .argument('<contact>', 'an e-mail address or an international phone number')
   .addOption(languageOption)
   .action(sendInvite);
+
+program
+  .command('remove-admin <contact>')
+  .description('take an admin out of their cooperative')
+  .action(async (input: string) => {
+    const { address } = parseContact(input);
+    await runTransaction((transaction) => removeAdmin(transaction, address));
+    console.log(`${address} is no longer an admin.`);
+  });
 
 program
   .command('invite-expert <contact>')

@@ -35,7 +35,7 @@ export function getInviteEffect(
   // Signing up without a code makes an independent farmer before any invite has been offered.
   const isUnused = role === 'farmer' && !member.cooperativeId && !member.name && !member.hasPlots;
   const isRemovedAdvisor = role === 'technician' && !member.cooperativeId;
-  if (isUnused || (isRemovedAdvisor && invite.role === 'expert')) return 'join';
+  if (isUnused || (isRemovedAdvisor && invite.role !== 'farmer')) return 'join';
   if (role !== invite.role) return 'conflict';
   if (member.cooperativeId !== invite.cooperativeId) {
     return member.cooperativeId ? 'conflict' : 'join';

@@ -1,6 +1,7 @@
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { NOW } from '../database/time';
+import { findAdminId } from './repository';
 
 /** A change of advisor, to pass to `publishReassignments` after the commit. */
 export interface Reassignment {
@@ -52,6 +53,16 @@ export async function transferFarmers(
     .execute();
   const farmerIds = farmers.map(({ id }) => id);
   return assignFarmers(transaction, farmerIds, successorId);
+}
+
+/** For an advisor who has left the cooperative. Needs `lockCooperative`. */
+export async function transferFarmersToAdmin(
+  transaction: Database,
+  cooperativeId: string,
+  formerId: string,
+): Promise<Reassignment[]> {
+  const adminId = await findAdminId(transaction, cooperativeId);
+  return transferFarmers(transaction, cooperativeId, formerId, adminId);
 }
 
 export async function publishReassignments(

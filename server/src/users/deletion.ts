@@ -5,8 +5,8 @@ import type { ServerContext } from '../context';
 import { NOW } from '../database/time';
 import { deleteInvites } from '../invites/repository';
 import { eraseUserContent, publishErasure } from '../plots/erasure';
-import { publishReassignments, transferFarmers, type Reassignment } from './assignments';
-import { findAdminId, getAccount, lockCooperative, updateAccount } from './repository';
+import { publishReassignments, transferFarmersToAdmin } from './assignments';
+import { getAccount, lockCooperative, updateAccount } from './repository';
 
 /** The row stays, without personal data, because messages and recommendations refer to it. */
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
@@ -22,17 +22,17 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
       contact: null,
       language: 'en',
       timeZone: 'UTC',
+      isPanelExpert: false,
       deletedAt: NOW,
     });
     await revokeSessions(transaction, userId);
     await deleteCodes(transaction, contact);
     await deleteInvites(transaction, contact);
 
-    let reassignments: Reassignment[] = [];
-    if (role !== 'farmer' && cooperativeId) {
-      const adminId = await findAdminId(transaction, cooperativeId);
-      reassignments = await transferFarmers(transaction, cooperativeId, userId, adminId);
-    }
+    const reassignments =
+      role !== 'farmer' && cooperativeId
+        ? await transferFarmersToAdmin(transaction, cooperativeId, userId)
+        : [];
     // Last: it locks only some of a farmer's plots, and locking the rest afterwards could deadlock.
     return { reassignments, erasure: await eraseUserContent(transaction, userId) };
   });

@@ -5,20 +5,26 @@ import type { Database } from '../database/connection';
 import { enqueueJob, type Job } from '../database/job-queue';
 import { deleteInvites } from '../invites/repository';
 import { incrementPlotVersions } from '../plots/repository';
-import { findAccountByContact, updateAccount } from './repository';
+import { publishReassignments, transferFarmersToAdmin, type Reassignment } from './assignments';
+import { findAccountByContact, lockCooperative, updateAccount } from './repository';
 
 /** An operator command runs in a process without sockets, so the server publishes its effect. */
-export const publishRevocationJob: Job<{ userId: string }> = {
+export const publishRevocationJob: Job<{ userId: string; reassignments: Reassignment[] }> = {
   name: 'publish-revocation',
-  async run({ realtime }, { userId }) {
-    realtime.disconnectUser(userId);
-    await realtime.publishFarmerPlots(userId);
+  async run(context, { userId, reassignments }) {
+    await publishReassignments(context, reassignments);
+    context.realtime.disconnectUser(userId);
+    await context.realtime.publishFarmerPlots(userId);
   },
 };
 
-async function revokeAccess(transaction: Database, userId: string): Promise<void> {
+async function revokeAccess(
+  transaction: Database,
+  userId: string,
+  reassignments: Reassignment[] = [],
+): Promise<void> {
   await revokeSessions(transaction, userId);
-  await enqueueJob(transaction, publishRevocationJob, { userId });
+  await enqueueJob(transaction, publishRevocationJob, { userId, reassignments });
 }
 
 /** Moves an account to `newContact` and signs it out everywhere. */
@@ -47,4 +53,17 @@ export async function removeExpert(transaction: Database, contact: string): Prom
   if (!account?.isPanelExpert) throw new Error(`No panel expert has the contact ${contact}`);
   await updateAccount(transaction, account.id, { isPanelExpert: false });
   await revokeAccess(transaction, account.id);
+}
+
+/** Leaves the account like a removed technician's. Its farmers pass to another admin, or wait. */
+export async function removeAdmin(transaction: Database, contact: string): Promise<void> {
+  await lockContact(transaction, contact);
+  const account = await findAccountByContact(transaction, contact);
+  if (account?.role !== 'admin' || !account.cooperativeId) {
+    throw new Error(`No admin has the contact ${contact}`);
+  }
+  const { id, cooperativeId } = account;
+  await lockCooperative(transaction, cooperativeId);
+  await updateAccount(transaction, id, { role: 'technician', cooperativeId: null });
+  await revokeAccess(transaction, id, await transferFarmersToAdmin(transaction, cooperativeId, id));
 }

@@ -3,17 +3,20 @@ import { startTestServer } from '@plotside/dev/testing/test-server';
 import { afterAll, expect, test } from 'vitest';
 import { issueInvite } from '../../src/invites/service';
 import {
-  completeTreatment,
+  completeFirstItem,
+  expectRefusal,
+  postRecommendation,
+  uploadPhoto,
+} from '../support/conversation';
+import {
   createContact,
   createCooperative,
   drainJobs,
   dumpTables,
-  expectRefusal,
   listPlotIds,
-  postRecommendation,
   requestCode,
+  runSql,
   signIn,
-  uploadPhoto,
   waitForEvent,
 } from './support';
 
@@ -68,7 +71,9 @@ test("a deleted farmer's data is in no table, file or page, and the advisor's te
   await farmer.sendMessage({ plotId, kind: 'photo', mediaKeys: [key], text: personal.caption });
   await uploadPhoto(farmer, personal.unsentFileName);
   await technician.sendText(plotId, 'Check the underside');
-  await completeTreatment(farmer, await postRecommendation(technician, plotId), personal.note);
+  await completeFirstItem(farmer, await postRecommendation(technician, plotId), {
+    completedNote: personal.note,
+  });
   await drainJobs(server);
   await requestCode(server, contact);
   await (await server.createAccount('technician')).callRoute('createInvite', { body: { contact } });
@@ -107,7 +112,7 @@ test("a deleted farmer's data is in no table, file or page, and the advisor's te
     { text: 'Check the underside', senderName: 'Demo Technician' },
     {
       recommendation: {
-        diagnosis: 'Common rust',
+        diagnosis: 'Leaf blight',
         items: [{ product: 'Copper fungicide', dose: 2 }],
       },
     },
@@ -150,7 +155,7 @@ test("a deleted technician's farmers keep the advice and pass to the admin", asy
   ).toMatchObject([
     { senderName: null, text: 'Check the underside' },
     { senderName: null, mediaKeys: [] },
-    { senderName: null, recommendation: { diagnosis: 'Common rust' } },
+    { senderName: null, recommendation: { diagnosis: 'Leaf blight' } },
   ]);
   await drainJobs(server);
   const values = [technician.name, technician.contact, key];
@@ -169,20 +174,27 @@ test('without an admin, farmers wait, and the next admin receives their reports'
   await farmer.sendText(plot.id, 'Is anyone there?');
   expect(await listPlotIds(await server.createAccount('expert'))).toEqual([]);
 
-  const { code, contact } = await server.context.database
-    .transaction()
-    .execute((transaction) =>
-      issueInvite(transaction, {
-        role: 'admin',
-        contact: createContact(),
-        language: 'en',
-        cooperativeId,
-        technicianId: null,
-        inviterId: null,
-      }),
-    );
+  const { code, contact } = await server.context.database.transaction().execute((transaction) =>
+    issueInvite(transaction, {
+      role: 'admin',
+      contact: createContact(),
+      language: 'en',
+      cooperativeId,
+      technicianId: null,
+      inviterId: null,
+    }),
+  );
   const nextAdmin = await signIn(server, contact, { inviteCode: code });
   expect((await nextAdmin.callRoute('listPlots')).plots).toMatchObject([
     { id: plot.id, unreadCount: 1 },
   ]);
+});
+
+test("after the only expert's deletion, independent farmers are told that nobody answers", async () => {
+  await runSql(server, 'update users set is_panel_expert = false');
+  const expert = await server.createAccount('expert');
+  const farmer = await server.createAccount('farmer');
+  expect((await farmer.callRoute('getProfile')).advisor.isAvailable).toBe(true);
+  await expert.callRoute('deleteAccount');
+  expect((await farmer.callRoute('getProfile')).advisor.isAvailable).toBe(false);
 });

@@ -5,11 +5,11 @@ import {
   createContact,
   drainJobs,
   dumpTables,
-  expectRefusal,
   listPlotIds,
   signIn,
   waitForEvent,
 } from '../accounts/support';
+import { expectRefusal } from '../support/conversation';
 import { MINIMAL_ENVIRONMENT, runProgram } from './support';
 
 const server = await startTestServer();
@@ -54,6 +54,26 @@ test("an expert sees independent farmers' plots from invite-expert until remove-
   expect(await listPlotIds(await signIn(server, contact))).toEqual([]);
 });
 
+test("remove-admin ends an admin's access and passes their farmers to the other admin", async () => {
+  const admin = await server.createAccount('admin');
+  const successor = await server.createAccount('admin', { cooperativeId: admin.cooperativeId });
+  const plot = await (await server.createAccount('farmer', { advisor: admin })).createPlot();
+  const disconnection = waitForEvent(await admin.connectSocket(), 'disconnect');
+  const plotUpdate = waitForEvent(await successor.connectSocket(), 'plot:updated');
+
+  await runCommand('remove-admin', admin.contact);
+
+  await disconnection;
+  expect((await plotUpdate).id).toBe(plot.id);
+  const formerAdmin = await signIn(server, admin.contact);
+  await expectRefusal(formerAdmin.callRoute('listMembers'), 'forbidden');
+  expect(await listPlotIds(formerAdmin)).toEqual([]);
+
+  await runCommand('invite-admin', admin.cooperativeId, admin.contact);
+  const { code } = (await formerAdmin.callRoute('getProfile')).pendingInvite;
+  expect((await formerAdmin.callRoute('acceptInvite', { body: { code } })).role).toBe('admin');
+});
+
 const [first, second] = [
   await server.createAccount('farmer'),
   await server.createAccount('farmer'),
@@ -63,6 +83,7 @@ test.each([
   ['has an account', ['change-contact', first.contact, second.contact]],
   ['The sms channel is not configured', ['change-contact', first.contact, '+254712345679']],
   ['No cooperative has id', ['invite-admin', randomUUID(), createContact()]],
+  ['No admin has the contact', ['remove-admin', first.contact]],
   ['has another role', ['invite-expert', first.contact]],
 ])('a command fails with "%s"', (message, args) =>
   expect(runCommand(...args)).rejects.toMatchObject({
