@@ -1,4 +1,4 @@
-/** Every limit that the app and the server enforce. Lengths are in UTF-16 code units. */
+/** Every limit that the app and the server enforce. Lengths are in Unicode code points. */
 export const limits = {
   userNameLength: 60,
   contactLength: 254,

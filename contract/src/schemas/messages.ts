@@ -104,7 +104,8 @@ export const sendMessageRequestSchema = z.discriminatedUnion('kind', [
     durationSec: z
       .number()
       .min(limits.voiceMinimumSec)
-      .max(limits.voiceMaximumSec + limits.voiceOverrunSec),
+      .max(limits.voiceMaximumSec + limits.voiceOverrunSec)
+      .nullish(),
     waveform: waveformSchema.nullish(),
   }),
 ]);

@@ -88,7 +88,6 @@ export const closePlotRequestSchema = z
   .object({ lastSeenSequence: counterSchema.optional() })
   .nullish();
 
-export type PlotStatus = z.infer<typeof plotStatusSchema>;
 export type PlotDetails = z.infer<typeof plotDetailsSchema>;
 export type Plot = z.infer<typeof plotSchema>;
 export type PlotList = z.infer<typeof plotListSchema>;

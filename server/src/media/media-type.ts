@@ -9,7 +9,7 @@ interface AudioContainer {
   videoMarkers: string[];
 }
 
-const PHOTO_EXTENSIONS = new Set(['jpg', 'png', 'webp']);
+const PHOTO_EXTENSIONS = new Set(['jpg', 'png', 'webp', 'gif']);
 
 const MP4: AudioContainer = {
   contentType: 'audio/mp4',
@@ -43,6 +43,6 @@ export async function detectMediaType(content: Buffer): Promise<MediaType> {
   }
   throw new ApiError(
     'unsupportedMediaType',
-    `Expected a JPEG, PNG or WebP photo, or M4A, WebM or Ogg audio; got ${fileType?.mime ?? 'an unknown type'}`,
+    `Expected a JPEG, PNG, WebP or GIF photo, or M4A, WebM or Ogg audio; got ${fileType?.mime ?? 'an unknown type'}`,
   );
 }

@@ -18,7 +18,7 @@ export interface AppendRequest {
   clientId?: string;
   text?: string | null;
   mediaKeys?: string[];
-  durationSec?: number;
+  durationSec?: number | null;
   waveform?: number[] | null;
   cropCheck?: CropCheck | null;
   replyToMessageId?: string | null;

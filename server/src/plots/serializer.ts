@@ -1,16 +1,15 @@
 import type { PlotDetails } from '@plotside/contract';
+import { toContactFields } from '../auth/contacts';
 import type { PlotRecord } from './repository';
 
 export function serializePlotDetails(plot: PlotRecord): PlotDetails {
-  const { farmerName: name, farmerContact: contact } = plot;
-  const isEmail = contact?.includes('@');
   return {
     id: plot.id,
     version: plot.version,
     farmerId: plot.farmerId,
     farmer: plot.isReadOnly
       ? null
-      : { name, phone: isEmail ? null : contact, email: isEmail ? contact : null },
+      : { name: plot.farmerName, ...toContactFields(plot.farmerContact) },
     name: plot.name,
     crop: plot.crop,
     cropId: plot.cropId,

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Actor } from '../auth/sessions';
 import type { Database } from '../database/connection';
 import type { PlotRow } from '../database/tables/plots';
+import { createDeletedAccountError } from '../users/repository';
 
 /** The side of a plot's conversation. */
 export type Side = 'farmer' | 'advisor';
@@ -12,7 +13,8 @@ export function getSide(actor: Actor): Side {
 }
 
 export function requireSide(actor: Actor, side: Side): void {
-  if (getSide(actor) !== side) throw new ApiError('forbidden', `The call requires a ${side} role`);
+  if (getSide(actor) !== side)
+    throw new ApiError('forbidden', `The call requires the ${side} role`);
 }
 
 /** The SQL condition under which `actor` sees the query's `plots` row. */
@@ -56,5 +58,5 @@ export function lockActor(transaction: Database, actor: Actor) {
     .where('id', '=', actor.id)
     .where('deletedAt', 'is', null)
     .forKeyShare()
-    .executeTakeFirstOrThrow(() => new ApiError('unauthorized', 'The account is deleted'));
+    .executeTakeFirstOrThrow(() => createDeletedAccountError());
 }

@@ -93,6 +93,13 @@ test('a voice note that ran to 120.3 s is accepted, and its retry returns it', a
   expect(await fetchFeed(technician, plot.id)).toEqual([await sendVoice(120.3)]);
 });
 
+test('a voice note needs neither a duration nor a waveform', async () => {
+  const { farmer, plot } = await server.createConversation();
+  const mediaKeys = [await farmer.uploadFile(createMp4(), 'note.m4a')];
+  const message = await farmer.sendMessage({ plotId: plot.id, kind: 'voice', mediaKeys });
+  expect(message).toMatchObject({ mediaKeys, durationSec: null });
+});
+
 test('the purge removes only uploads that have been unattached for 30 days', async () => {
   const { farmer, plot } = await server.createConversation();
   async function uploadAgedPhoto(ageDays) {

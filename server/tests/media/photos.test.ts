@@ -67,8 +67,11 @@ test.each([
   expect(storedPixels.equals(await decodePixels(upload))).toBe(true);
 });
 
-test('a Display P3 photo keeps its colors', async () => {
-  const stored = await storePhoto(await createImage().withIccProfile('p3').jpeg().toBuffer());
+test.each([
+  ['a Display P3 photo', createImage().withIccProfile('p3').jpeg()],
+  ['a GIF', createImage().gif()],
+])('%s keeps its colors', async (_, image) => {
+  const stored = await storePhoto(await image.toBuffer());
   const [red, green] = await sharp(stored).raw().toBuffer();
   expect(red).toBeLessThan(15);
   expect(Math.abs(green - 128)).toBeLessThan(5);
