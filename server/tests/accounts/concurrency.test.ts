@@ -1,7 +1,8 @@
 import { startTestServer } from '@plotside/dev/testing/test-server';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
-import { createCooperative, postRecommendation, runSql } from './support';
+import { postRecommendation } from '../support/conversation';
+import { createCooperative, runSql } from './support';
 
 const server = await startTestServer();
 afterAll(() => server.stop());

@@ -3,11 +3,11 @@ import { startTestServer } from '@plotside/dev/testing/test-server';
 import { afterAll, expect, test, vi } from 'vitest';
 import { expireInvitesJob } from '../../src/invites/jobs';
 import { createLogger } from '../../src/logger';
+import { expectRefusal } from '../support/conversation';
 import {
   createContact,
   createCooperative,
   drainJobs,
-  expectRefusal,
   listPlotIds,
   requestCode,
   runSql,

@@ -1,13 +1,12 @@
 import { startTestServer } from '@plotside/dev/testing/test-server';
 import { afterAll, expect, test } from 'vitest';
+import { expectRefusal, uploadPhoto } from '../support/conversation';
 import {
   createContact,
   createCooperative,
   drainJobs,
-  expectRefusal,
   listPlotIds,
   signIn,
-  uploadPhoto,
   waitForEvent,
 } from './support';
 

@@ -2,15 +2,8 @@ import { normalizeContact, userSchema } from '@plotside/contract';
 import { startTestServer } from '@plotside/dev/testing/test-server';
 import { afterAll, expect, test } from 'vitest';
 import { purgeCodesJob } from '../../src/auth/jobs';
-import {
-  createContact,
-  expectRefusal,
-  requestCode,
-  runSql,
-  signIn,
-  verifyCode,
-  waitForEvent,
-} from './support';
+import { expectRefusal } from '../support/conversation';
+import { createContact, requestCode, runSql, signIn, verifyCode, waitForEvent } from './support';
 
 const server = await startTestServer();
 afterAll(() => server.stop());

@@ -2,14 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { normalizeContact } from '@plotside/contract';
 import { ApiClient } from '@plotside/dev/testing/api-client';
 import { sql } from 'kysely';
-import sharp from 'sharp';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
+import { waitUntil } from '../support/conversation';
 
 export const createContact = () => `${randomUUID()}@example.com`;
-
-export const waitUntilPasses = (assertion) => vi.waitFor(assertion, { timeout: 40_000 });
-
-export const expectRefusal = (promise, code) => expect(promise).rejects.toMatchObject({ code });
 
 export const waitForEvent = (socket, event) =>
   new Promise((resolve) => socket.once(event, resolve));
@@ -22,7 +18,7 @@ export async function runSql(server, statement) {
 export async function drainJobs(server) {
   await runSql(server, `update messages set created_at = created_at - interval '1 minute'`);
   await runSql(server, 'update plots set notification_due_at = null');
-  await waitUntilPasses(async () => {
+  await waitUntil(async () => {
     await runSql(
       server,
       `select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now()),
@@ -66,30 +62,6 @@ export async function createCooperative(server) {
 
 export async function listPlotIds(client) {
   return (await client.callRoute('listPlots')).plots.map(({ id }) => id);
-}
-
-export async function uploadPhoto(client, fileName = 'leaf.jpg') {
-  const image = sharp({ create: { width: 64, height: 48, channels: 3, background: 'green' } });
-  return client.uploadFile(await image.jpeg().toBuffer(), fileName);
-}
-
-export function postRecommendation(advisor, plotId, fields = {}) {
-  const items = [{ product: 'Copper fungicide', dose: 2, unit: 'L/ha' }];
-  return advisor.callRoute('postRecommendation', {
-    params: { id: plotId },
-    body: { clientId: randomUUID(), diagnosis: 'Common rust', items, ...fields },
-  });
-}
-
-export function completeTreatment(farmer, { recommendation }, completedNote = null) {
-  return farmer.callRoute('completeTreatment', {
-    params: { id: recommendation.items[0].id },
-    body: {
-      clientId: randomUUID(),
-      completedAt: new Date().toISOString().slice(0, 10),
-      completedNote,
-    },
-  });
 }
 
 /** Returns every row of every table as text, the job queue's included. */

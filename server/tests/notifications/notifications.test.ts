@@ -2,14 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { startTestServer } from '@plotside/dev/testing/test-server';
 import { afterAll, expect, test } from 'vitest';
 import { notifyUnreadJob } from '../../src/notifications/jobs';
-import {
-  completeTreatment,
-  createCooperative,
-  drainJobs,
-  postRecommendation,
-  runSql,
-  uploadPhoto,
-} from '../accounts/support';
+import { createCooperative, drainJobs, runSql } from '../accounts/support';
+import { completeFirstItem, postRecommendation, uploadPhoto } from '../support/conversation';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -157,7 +151,7 @@ test.each([
   const card = await postRecommendation(technician, plot.id);
   await technician.sendText(plot.id, 'Spray in the morning');
   const pushes = await collectPushes();
-  await completeTreatment(farmer, card);
+  await completeFirstItem(farmer, card);
   pushes.push(...(await collectPushes()));
   await closePlot(technician, plot);
   pushes.push(...(await collectPushes()));

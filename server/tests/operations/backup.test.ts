@@ -4,14 +4,8 @@ import path from 'node:path';
 import { createDatabaseIfMissing, dropDatabase } from '@plotside/dev/databases';
 import { startTestServer } from '@plotside/dev/testing/test-server';
 import { afterAll, expect, test } from 'vitest';
-import {
-  completeTreatment,
-  createContact,
-  drainJobs,
-  dumpTables,
-  postRecommendation,
-  uploadPhoto,
-} from '../accounts/support';
+import { createContact, drainJobs, dumpTables } from '../accounts/support';
+import { completeFirstItem, postRecommendation, uploadPhoto } from '../support/conversation';
 import { ROOT_DIRECTORY, runProgram } from './support';
 
 const server = await startTestServer();
@@ -46,7 +40,9 @@ test('a backup made as the guide says restores every row and file, under a new e
   const { farmer, technician, plot } = await server.createConversation();
   const key = await uploadPhoto(farmer);
   await farmer.sendMessage({ plotId: plot.id, kind: 'photo', mediaKeys: [key], text: 'Maíz 🌽' });
-  await completeTreatment(farmer, await postRecommendation(technician, plot.id), 'Done at dawn');
+  await completeFirstItem(farmer, await postRecommendation(technician, plot.id), {
+    completedNote: 'Done at dawn',
+  });
   await technician.callRoute('createInvite', { body: { contact: createContact() } });
   await drainJobs(server);
   const { epoch, ...state } = await captureState(technician, key);

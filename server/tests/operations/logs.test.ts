@@ -1,7 +1,8 @@
 import { startTestServer } from '@plotside/dev/testing/test-server';
 import { afterAll, expect, test, vi } from 'vitest';
 import { createLogger } from '../../src/logger';
-import { createContact, drainJobs, expectRefusal, runSql, signIn } from '../accounts/support';
+import { createContact, drainJobs, runSql, signIn } from '../accounts/support';
+import { expectRefusal } from '../support/conversation';
 
 const entries = [];
 const server = await startTestServer({

@@ -6,7 +6,8 @@ import path from 'node:path';
 import { createTemporaryDatabase, dropDatabase } from '@plotside/dev/databases';
 import { ApiClient } from '@plotside/dev/testing/api-client';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { uploadPhoto, waitForEvent, waitUntilPasses } from '../accounts/support';
+import { waitForEvent } from '../accounts/support';
+import { uploadPhoto, waitUntil } from '../support/conversation';
 import { MINIMAL_ENVIRONMENT, ROOT_DIRECTORY, runProgram } from '../operations/support';
 import { startHttpGateway, startSmtpServer } from '../providers/support';
 
@@ -24,7 +25,7 @@ async function startBuiltServer(environment) {
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', (chunk) => (output += chunk));
   const urlPattern = /listening at (http:[^"]+)"/;
-  await waitUntilPasses(() => expect(output).toMatch(urlPattern));
+  await waitUntil(() => expect(output).toMatch(urlPattern));
   return { child, url: urlPattern.exec(output)[1], getOutput: () => output };
 }
 
@@ -45,7 +46,7 @@ test('the built server goes from create-cooperative to a first delivered report'
   const secrets = ['@example.com', 'Orange spots'];
 
   async function receiveCode(contact) {
-    await waitUntilPasses(() => expect(smtp.mails).toMatchObject([{ recipients: [contact] }]));
+    await waitUntil(() => expect(smtp.mails).toMatchObject([{ recipients: [contact] }]));
     return smtp.mails.pop().text.split(' ')[0];
   }
 
@@ -89,7 +90,7 @@ test('the built server goes from create-cooperative to a first delivered report'
     mediaKeys: [key],
   });
   expect((await technician.sendRequest('downloadMedia', { params: { key } })).status).toBe(200);
-  await waitUntilPasses(() => expect(gorush.requests).toHaveLength(1));
+  await waitUntil(() => expect(gorush.requests).toHaveLength(1));
   expect(JSON.parse(gorush.requests[0].body).notifications).toMatchObject([
     {
       tokens: ['fcm-token'],
