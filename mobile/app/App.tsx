@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { recordTouchStart } from '@/components/ui/double-tap';
 import { ErrorState } from '@/components/ui/EmptyState';
 import { fonts } from '@/components/ui/fonts';
 import { ToastProvider } from '@/components/ui/Toast';
@@ -42,7 +43,7 @@ export function App(environment: AppEnvironment) {
   if (!client)
     return hasFailed ? <ErrorState message={t('startFailed')} onRetry={startApp} /> : null;
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onTouchStart={recordTouchStart}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <PlatformContext value={environment.platform}>

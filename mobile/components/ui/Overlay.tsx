@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { acceptPress } from './double-tap';
 
 export interface OverlayProps {
   title: string;
@@ -20,6 +21,7 @@ export function Overlay({
   children,
 }: OverlayProps & { className: string }) {
   const { top } = useSafeAreaInsets();
+  const backdropId = useId();
   if (!isOpen) return null;
   return (
     // Without an animation, iOS can present a picker or another modal right after this one closes.
@@ -36,7 +38,7 @@ export function Overlay({
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={onClose}
+            onPress={() => acceptPress(backdropId) && onClose()}
             className="absolute inset-0 bg-black/40"
           />
           {children}

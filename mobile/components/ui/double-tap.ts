@@ -1,0 +1,34 @@
+import type { GestureResponderEvent } from 'react-native';
+
+const DOUBLE_TAP_TIMEOUT_MS = 450;
+const DOUBLE_TAP_DISTANCE_PX = 24;
+
+let firstTouch = { time: -Infinity, pageX: 0, pageY: 0 };
+/** The control that the latest tap, or the latest run of quick taps on one spot, has pressed. */
+let pressedControlId: string | undefined;
+let isRepeatedTap = false;
+
+/** The root view's `onTouchStart`. It uses the event's time, because rendering delays the handler. */
+export function recordTouchStart({ nativeEvent, timeStamp }: GestureResponderEvent): void {
+  const { pageX, pageY } = nativeEvent.changedTouches[0] ?? nativeEvent;
+  // A browser's event has `timeStamp` only.
+  const time = nativeEvent.timestamp || timeStamp;
+  isRepeatedTap =
+    time - firstTouch.time < DOUBLE_TAP_TIMEOUT_MS &&
+    Math.hypot(pageX - firstTouch.pageX, pageY - firstTouch.pageY) < DOUBLE_TAP_DISTANCE_PX;
+  if (isRepeatedTap) return;
+  firstTouch = { time, pageX, pageY };
+  pressedControlId = undefined;
+}
+
+/**
+ * Returns `false` for the second half of a double tap that hits another control than the first
+ * did, such as a button of the screen or dialog that the first half opened.
+ */
+export function acceptPress(controlId: string): boolean {
+  const isAccepted = !isRepeatedTap || (pressedControlId ?? controlId) === controlId;
+  if (isAccepted) pressedControlId = controlId;
+  // A screen reader's or a keyboard's press comes without a touch.
+  isRepeatedTap = false;
+  return isAccepted;
+}
