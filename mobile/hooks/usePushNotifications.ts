@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { confirmDiscard } from '@/components/ui/DiscardGuard';
 import { selectIsOffline } from '@/store/connection';
 import { registerPushDevice } from '@/store/session';
 import { usePlatform } from './usePlatform';
@@ -23,7 +24,14 @@ export function usePushNotifications(): void {
   }, [dispatch, isOffline, push, t]);
 
   useEffect(
-    () => push.subscribeToTaps((plotId) => navigation.navigate('Feed', { plotId })),
+    () =>
+      push.subscribeToTaps((plotId) =>
+        confirmDiscard((isInputDiscarded) => {
+          // Going back from the feed must not reopen the emptied form.
+          if (isInputDiscarded) navigation.goBack();
+          navigation.navigate('Feed', { plotId });
+        }),
+      ),
     [navigation, push],
   );
 }
