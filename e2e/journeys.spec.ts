@@ -1,4 +1,5 @@
 import { drawLeaf } from '@plotside/dev/seed/drawings';
+import { confirmAction } from './support/account';
 import {
   getDeliveryMark,
   getMessageRow,
@@ -57,7 +58,7 @@ test('a farmer reports a problem and completes its treatment, and it all survive
   await getButton(technicianPage, 'Send to farmer').click();
   await expect(getCard(farmerPage, 'Copper fungicide')).toContainText('2 L/ha');
   await openTreatment(farmerPage);
-  await getButton(farmerPage, 'Mark completed').click();
+  await confirmAction(farmerPage, 'Mark completed');
   await expect(getMessageRow(technicianPage, 'Treatment completed')).toBeVisible();
 
   await getButton(technicianPage, 'Close plot').click();

@@ -2,6 +2,7 @@ import { confirmAction } from './support/account';
 import { goBack, sendText } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { getPlotCard, listRowTitles, openPlotDetails, startNewPlot } from './support/plots';
+import { doubleTap } from './support/touch';
 import { getButton, getField } from './support/treatments';
 
 async function listPlots(farmer) {
@@ -13,10 +14,13 @@ test('a saved plot is open with an empty feed, and can be edited and deleted', a
   openPhone,
 }) => {
   const farmer = await server.createAccount('farmer');
-  const { page } = await openPhone({ account: farmer });
+  const phone = await openPhone({ account: farmer, hasTouch: true });
+  const { page } = phone;
   await getButton(page, 'Add plot').click();
   await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText(['Enter a name', 'Enter the crop']);
+  await page.getByRole('alert').first().scrollIntoViewIfNeeded();
+  await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
   await getField(page, 'Plot name').fill('North field');
   await getField(page, 'Crop').fill('corn');
   await getButton(page, 'Maize').click();
@@ -30,6 +34,8 @@ test('a saved plot is open with an empty feed, and can be edited and deleted', a
   await openPlotDetails(page);
   await getButton(page, 'Edit plot').click();
   await getField(page, 'Variety (optional)').fill(' H614 ');
+  await phone.tapNotification((await listPlots(farmer))[0].id);
+  await getButton(page, 'Keep editing').click();
   await page.getByLabel('Area in hectares').fill('1,500');
   await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('Do you mean 1.5 or 1500?');
@@ -43,6 +49,9 @@ test('a saved plot is open with an empty feed, and can be edited and deleted', a
   await expect(page.getByRole('heading', { name: 'My plots' })).toBeVisible();
 
   await openPlotDetails(page);
+  // The second tap hits the feed's Back button, which must ignore it.
+  await doubleTap(getButton(page, 'Back'), page.getByRole('heading', { name: 'North field' }));
+  await page.getByRole('heading', { name: 'North field' }).click();
   await confirmAction(page, 'Delete plot');
   await expect(page.getByRole('heading', { name: 'Add your first plot' })).toBeVisible();
   expect(await listPlots(farmer)).toEqual([]);

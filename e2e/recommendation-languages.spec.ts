@@ -108,8 +108,9 @@ for (const [languageIndex, language] of ['en', 'es', 'pt'].entries()) {
         const dateBefore = getCalendarDate(new Date(Date.now() - CLOCK_TOLERANCE_MS), farmerZone);
         await openTreatment(farmerPage);
         await expect(farmerPage.getByRole('group', { name: texts.total })).toBeVisible();
-        await expect(farmerPage.getByText(texts.early)).toBeVisible();
-        await getButton(farmerPage, texts.complete).evaluate((button) => {
+        await getButton(farmerPage, texts.complete).click();
+        await expect(farmerPage.getByText(texts.early)).toBeInViewport({ ratio: 1 });
+        await getButton(farmerPage.getByRole('dialog'), texts.complete).evaluate((button) => {
           button.click();
           button.click();
         });

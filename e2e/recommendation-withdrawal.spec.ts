@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { confirmAction } from './support/account';
 import { getMessageRow, goBack, openFeed } from './support/feed';
 import { expect, test } from './support/fixtures';
 import {
@@ -116,7 +117,7 @@ for (const firstSide of ['technician', 'farmer']) {
     }
 
     await openTreatment(farmerPage);
-    await getButton(farmerPage, 'Mark completed').click();
+    await confirmAction(farmerPage, 'Mark completed');
     await expect(getMessageRow(farmerPage, 'Completed, not sent yet')).toBeVisible();
     await expect(getScreenText(farmerPage, 'Do not harvest before')).toBeVisible();
     await submitWithdrawal(technicianPage, 'Wrong product');

@@ -1,3 +1,4 @@
+import { confirmAction } from './support/account';
 import { getComposer, getMessageRow, goBack, openFeed, sendText } from './support/feed';
 import { expect, test } from './support/fixtures';
 import {
@@ -48,12 +49,15 @@ test("amounts use the recommendation's area and a remembered tank size", async (
   await tankField.fill('20');
   await expect(getRow('1 L, in 5 tanks')).toBeVisible();
   await expect(getRow('Per full tank, 200 mL in 20 L of water')).toBeVisible();
+  await expect(getButton(page, 'Mark completed')).toBeInViewport({ ratio: 1 });
 
   await goBack(page);
   await openTreatment(page, 'Sulfur');
   await expect(page.getByText('No water volume was given')).toBeVisible();
   await expect(getRow('tank')).toHaveCount(0);
+  await getButton(page, 'Mark completed').click();
   await getField(page, 'Note (optional)').fill('How much');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Ask about this').click();
   await expect(getComposer(page)).toHaveValue('How much');
   await sendText(page, 'How much water?');
@@ -88,7 +92,8 @@ test('the strip follows the open treatments and the running intervals', async ({
 
   await page.getByRole('button', { name: 'Copper fungicide · overdue' }).click();
   const dateField = page.getByRole('button', { name: 'Application date: Today' });
-  const calendar = page.getByRole('dialog');
+  const calendar = page.getByRole('dialog', { name: 'Application date' });
+  await getButton(page, 'Mark completed').click();
   await dateField.click();
   await getButton(calendar, 'Next month').click();
   await expect(calendar.getByRole('button', { name: /^15 / })).toBeDisabled();
@@ -100,7 +105,7 @@ test('the strip follows the open treatments and the running intervals', async ({
     .click();
   await expect(page.getByText('Earlier than planned')).toHaveCount(0);
   await getField(page, 'Note (optional)').fill('Sprayed at dawn');
-  await getButton(page, 'Mark completed').click();
+  await getButton(page.getByRole('dialog'), 'Mark completed').click();
 
   const eventRow = getMessageRow(page, 'Treatment completed');
   await expect(eventRow).toContainText(`applied ${formatDayAndMonth(applicationDate)}`);
@@ -133,8 +138,9 @@ test('a refused completion shows as failed, keeps the harvest warning and can be
   );
   await openFeed(page);
   await openTreatment(page);
-  await getField(page, 'Note (optional)').fill('Sprayed at dawn');
   await getButton(page, 'Mark completed').click();
+  await getField(page, 'Note (optional)').fill('Sprayed at dawn');
+  await getButton(page.getByRole('dialog'), 'Mark completed').click();
 
   await expect(getMessageRow(page, 'The completion could not be sent')).toContainText(
     'cannot be in the future',
@@ -143,7 +149,7 @@ test('a refused completion shows as failed, keeps the harvest warning and can be
   await expect(getScreenText(page, 'Do not harvest before')).toBeVisible();
   await openTreatment(page);
   await expect(page.getByRole('alert')).toContainText('The completion could not be sent');
-  await getButton(page, 'Mark completed').click();
+  await confirmAction(page, 'Mark completed');
   await expect(getMessageRow(page, 'Treatment completed')).toContainText('Sprayed at dawn');
   await expect(page.getByRole('listitem')).toHaveCount(2);
 });

@@ -70,13 +70,13 @@ export function TreatmentDetails({ treatment }: { treatment: Treatment }) {
       )}
       {!recommendation.withdrawnAt && (
         <>
-          <TreatmentAmounts treatment={treatment} />
           <DetailRow
             icon="calendar-range-outline"
             label={t('detail.when')}
             value={formatTimingWindow(item, today).replace(/^./, (letter) => letter.toUpperCase())}
             note={isTreatmentOpen(treatment) ? formatRelativeTiming(item, today) : undefined}
           />
+          <TreatmentAmounts treatment={treatment} />
         </>
       )}
       {harvestIntervalDays !== null && (

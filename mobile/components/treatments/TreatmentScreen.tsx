@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
 import { getPlotName } from '@/components/plots/plot-text';
@@ -17,7 +18,7 @@ import { selectDraft, updateDraft } from '@/store/drafts';
 import { selectPlot, type PlotSummary } from '@/store/plots';
 import { selectTreatment, selectUnsentCompletion, type Treatment } from '@/store/recommendations';
 import { selectIsAdvisor } from '@/store/session';
-import { CompletionFields } from './CompletionFields';
+import { CompletionSheet } from './CompletionSheet';
 import { isTreatmentOpen } from './treatment-status';
 import { TreatmentDetails } from './TreatmentDetails';
 import { UnsentNotice } from './UnsentNotice';
@@ -37,6 +38,7 @@ function TreatmentContent({ plot, treatment }: { plot: PlotSummary; treatment: T
   );
   const safetyWarnings = useSafetyWarnings(plot.id);
   const form = useCompletionForm(plot.id, item.id, goBack);
+  const [isCompleting, setIsCompleting] = useState(false);
   const canComplete = !isAdvisor && isTreatmentOpen(treatment);
   const unsavedNote = item.status === 'planned' && !unsentCompletion && form.note;
   const draftText = useAppSelector((state) => selectDraft(state, plot.id).text);
@@ -53,12 +55,7 @@ function TreatmentContent({ plot, treatment }: { plot: PlotSummary; treatment: T
   const footer = (
     <>
       {canComplete && (
-        <Button
-          icon="check"
-          label={t('completion.submit')}
-          isPending={form.submission.isPending}
-          onPress={form.submission.run}
-        />
+        <Button icon="check" label={t('completion.submit')} onPress={() => setIsCompleting(true)} />
       )}
       {plot.farmer && (
         <Button
@@ -80,8 +77,10 @@ function TreatmentContent({ plot, treatment }: { plot: PlotSummary; treatment: T
         {item.status === 'completed' &&
           safetyWarnings.map((warning) => <Notice key={warning.icon} tone="brand" {...warning} />)}
         <TreatmentDetails treatment={treatment} />
-        {canComplete && <CompletionFields item={item} form={form} />}
       </ScrollContent>
+      {canComplete && isCompleting && (
+        <CompletionSheet item={item} form={form} onClose={() => setIsCompleting(false)} />
+      )}
     </Screen>
   );
 }

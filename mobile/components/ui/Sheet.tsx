@@ -20,7 +20,7 @@ export function Sheet({ hasList, children, ...overlayProps }: SheetProps) {
         style={{ paddingBottom: bottom }}
       >
         <View className="flex-row items-center gap-2 py-2 pl-5 pr-2">
-          <Text role="heading" size="title" weight="semibold" className="flex-1">
+          <Text role="heading" size="title" weight="semibold" className="flex-1 py-2">
             {overlayProps.title}
           </Text>
           <IconButton

@@ -116,7 +116,7 @@ const rows = [
     group: 'farmer',
     params: { plotId, treatmentId: recommendation.items[0].id },
     texts: ['Copper fungicide', '1 L', 'Mark completed'],
-    overlay: [/^Application date/, '28'],
+    overlay: ['Mark completed', 'Application date'],
   },
   {
     name: 'Settings',
