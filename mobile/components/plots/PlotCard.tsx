@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CountBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { FIXED_TEXT_MAXIMUM_SCALE } from '@/components/ui/theme';
 import { formatActivityTime } from '@/i18n/dates';
 import type { PlotSummary } from '@/store/plots';
 import { CropIcon } from './CropIcon';
@@ -22,6 +23,8 @@ interface PlotCardProps {
 export function PlotCard({ plot, today, details, badges }: PlotCardProps) {
   const { t } = useTranslation('plots');
   const navigation = useNavigation();
+  // Beside the time, a name in large text would break inside its words.
+  const hasLargeText = useWindowDimensions().fontScale > FIXED_TEXT_MAXIMUM_SCALE;
   const count = plot.unreadCount;
   return (
     <Card
@@ -30,14 +33,15 @@ export function PlotCard({ plot, today, details, badges }: PlotCardProps) {
     >
       <CropIcon cropId={plot.cropId} />
       <View className="flex-1 gap-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text weight="semibold" className="max-w-full">
+        <View className="flex-row flex-wrap items-start gap-x-2">
+          <Text weight="semibold" className={hasLargeText ? 'w-full' : 'grow basis-1/2'}>
             {getPlotName(plot)}
           </Text>
           <Text
             size="caption"
             weight={count > 0 ? 'semibold' : 'regular'}
             color={count > 0 ? 'link' : 'secondary'}
+            className="pt-1"
           >
             {formatActivityTime(plot.lastActivityAt, today)}
           </Text>

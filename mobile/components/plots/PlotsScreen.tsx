@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { TabHeader } from '@/components/ui/Header';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
+import { FIXED_TEXT_MAXIMUM_SCALE } from '@/components/ui/theme';
 import { useToday } from '@/hooks/useClock';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectPlots } from '@/store/plots';
@@ -74,6 +75,7 @@ export function PlotsScreen({ navigation }: ScreenProps<'Plots'>) {
       <Button
         icon="plus"
         label={t('list.add')}
+        maxFontSizeMultiplier={FIXED_TEXT_MAXIMUM_SCALE}
         className="mx-4 mb-4 mt-2"
         onPress={() => navigation.navigate('PlotForm')}
       />
