@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { PlotList } from '../schemas/plots';
 
 const DIGEST_BYTES = 16;
@@ -19,5 +19,6 @@ export function getPlotListDigest({ epoch, plots }: PlotList): string {
       plot.counterpartReadSequence,
     ].join(),
   );
-  return bytesToHex(sha256([epoch, ...lines.sort()].join('\n')).subarray(0, DIGEST_BYTES));
+  const content = utf8ToBytes([epoch, ...lines.sort()].join('\n'));
+  return bytesToHex(sha256(content).subarray(0, DIGEST_BYTES));
 }

@@ -13,14 +13,14 @@
       <p>Building the app. The first build takes about a minute.</p>
       <iframe
         title="First phone"
-        allow="microphone; camera; geolocation; clipboard-write; autoplay; web-share"
+        allow="microphone; camera; geolocation; clipboard-write; autoplay"
       ></iframe>
     </div>
     <div class="phone">
       <p>Building the app. The first build takes about a minute.</p>
       <iframe
         title="Second phone"
-        allow="microphone; camera; geolocation; clipboard-write; autoplay; web-share"
+        allow="microphone; camera; geolocation; clipboard-write; autoplay"
       ></iframe>
     </div>
     <aside>
