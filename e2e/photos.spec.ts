@@ -60,7 +60,7 @@ test('a check that ends after Send still prompts, and Retake replaces only that 
   // With the clock paused, neither the check nor the wait after Send times out.
   await page.clock.install();
   await page.getByRole('button', { name: 'Add photo' }).click();
-  await page.clock.pauseAt(Date.now() + 2000);
+  await page.clock.pauseAt(Date.now() + 8000);
   await chooseFiles(page, 'Gallery', [await createWall(), await createLeaf(1)]);
   await wallCheck;
   await page.getByRole('textbox', { name: 'Caption' }).fill('Brown spots');
