@@ -22,7 +22,7 @@ export const cacheLoaded = createAction<CacheSnapshot>('cache/loaded');
 export const messagesStored = createAction<{
   plotId: string;
   messages: Message[];
-  settledEntryIds: string[];
+  deliveredEntryIds: string[];
 }>('cache/messagesStored');
 
 export const plotsRemoved = createAction<string[]>('cache/plotsRemoved');

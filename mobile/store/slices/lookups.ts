@@ -28,6 +28,18 @@ export const lookupsSlice = createSlice({
     ) {
       (state.quotes[payload.plotId] ??= {})[payload.messageId] = payload.message;
     },
+    /** These messages left the cache because they may be outdated. The backfill restores them. */
+    messagesEvicted(
+      state,
+      { payload: { plotId, ids } }: PayloadAction<{ plotId: string; ids: string[] }>,
+    ) {
+      const messages = state.recommendations[plotId];
+      if (messages) state.recommendations[plotId] = messages.filter(({ id }) => !ids.includes(id));
+      const quotes = state.quotes[plotId] ?? {};
+      for (const [quotedId, message] of Object.entries(quotes)) {
+        if (message && ids.includes(message.id)) quotes[quotedId] = null;
+      }
+    },
   },
   extraReducers: (builder) =>
     builder
@@ -59,4 +71,4 @@ export const lookupsSlice = createSlice({
       }),
 });
 
-export const { recommendationsLoaded, quoteLoaded } = lookupsSlice.actions;
+export const { recommendationsLoaded, quoteLoaded, messagesEvicted } = lookupsSlice.actions;

@@ -52,7 +52,7 @@ export const outboxSlice = createSlice({
     builder
       .addCase(cacheLoaded, (_, { payload }) => upsertEntries({}, payload.entries))
       .addCase(messagesStored, (outbox, { payload }) =>
-        removeEntries(outbox, payload.settledEntryIds),
+        removeEntries(outbox, payload.deliveredEntryIds),
       ),
 });
 

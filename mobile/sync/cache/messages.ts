@@ -5,6 +5,7 @@ import { deleteMessagesByIds, listMessages, upsertMessages } from '@/database/me
 import { outboxTable } from '@/database/outbox';
 import type { CachedPlot } from '@/database/plots';
 import { messagesStored } from '@/store/slices/cache-actions';
+import { messagesEvicted } from '@/store/slices/lookups';
 import type { SessionContext } from '../context';
 import { moveAttachmentsToCache } from '../media/attachments';
 import { evictMediaFiles } from '../media/eviction';
@@ -19,6 +20,12 @@ export type MessageBatch =
 
 function getPageStart({ messages, hasMore }: MessagePage): number {
   return hasMore ? (messages[0]?.sequence ?? 1) : 1;
+}
+
+/** Whether another first page was stored, or the plot was evicted, while a page was in flight. */
+function isPageObsolete({ syncedRevision }: CachedPlot, { source }: MessageBatch): boolean {
+  if (source === 'event') return false;
+  return source === 'newestPage' ? syncedRevision !== null : syncedRevision === null;
 }
 
 function advanceCursors(plot: CachedPlot, batch: MessageBatch): CachedPlot {
@@ -48,6 +55,7 @@ async function deleteMessagesBefore(
   const ids = messages.map(({ id }) => id);
   await evictMediaFiles(context, sql, await listMediaFilesOf(sql, 'message_id', ids));
   await deleteMessagesByIds(sql, ids);
+  sql.afterCommit(() => context.dispatch(messagesEvicted({ plotId, ids })));
 }
 
 /** Evicts the files of messages whose media was removed with the sender's account. */
@@ -60,7 +68,11 @@ async function evictRemovedMedia(context: SessionContext, sql: Transaction, mess
 }
 
 /** Deletes the outbox entries that `messages` prove delivered, with or without an ack. */
-async function settleEntries(context: SessionContext, sql: Transaction, messages: Message[]) {
+async function deleteDeliveredEntries(
+  context: SessionContext,
+  sql: Transaction,
+  messages: Message[],
+) {
   const ownMessages = messages.filter(({ senderId }) => senderId === context.userId);
   if (ownMessages.length === 0) return [];
   const entries = await outboxTable.listByIds(
@@ -77,7 +89,7 @@ async function settleEntries(context: SessionContext, sql: Transaction, messages
   return entryIds;
 }
 
-/** The write path of every message. Rows, cursors and settled outbox entries commit together. */
+/** The write path of every message. Rows, cursors and delivered outbox entries commit together. */
 export function saveMessages(
   context: SessionContext,
   plotId: string,
@@ -85,17 +97,15 @@ export function saveMessages(
 ): Promise<void> {
   return writeWithStorageRecovery(context, (sql) =>
     updateCachedPlot(context, sql, plotId, async (plot) => {
-      const isCursorPage = batch.source === 'sincePage' || batch.source === 'beforePage';
-      // The plot was evicted and cached again while the page was in flight.
-      if (isCursorPage && plot.syncedRevision === null) return plot;
+      if (isPageObsolete(plot, batch)) return plot;
       if (batch.source === 'newestPage')
         await deleteMessagesBefore(context, sql, plotId, getPageStart(batch));
 
       const messages = await upsertMessages(sql, batch.messages);
-      const settledEntryIds = await settleEntries(context, sql, batch.messages);
+      const deliveredEntryIds = await deleteDeliveredEntries(context, sql, batch.messages);
       await evictRemovedMedia(context, sql, messages);
       sql.afterCommit(() =>
-        context.dispatch(messagesStored({ plotId, messages, settledEntryIds })),
+        context.dispatch(messagesStored({ plotId, messages, deliveredEntryIds })),
       );
       return advanceCursors(messages.reduce(mergeMessage, plot), batch);
     }),

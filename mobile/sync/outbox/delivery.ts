@@ -114,7 +114,7 @@ export async function deliverEntry(
   else if (entry.type === 'completeTreatment') await deliverCompletion(context, entry);
   else await deliverWithdrawal(context, entry);
 
-  // Usually the entry's own message has settled it. It has none if another device was first.
+  // The entry is usually deleted with its own message. It has none if another device was first.
   if (!(await context.database.read((sql) => outboxTable.findById(sql, entry.id)))) return;
   await fetchFeedChanges(context, entry.plotId);
   await context.database.write((sql) => discardEntries(context, sql, [entry.id]));

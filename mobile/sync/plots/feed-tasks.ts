@@ -28,7 +28,9 @@ export async function fetchFeedChanges(context: SessionContext, plotId: string):
       source: since === null ? 'newestPage' : 'sincePage',
       ...page,
     });
-    if (isLastPage) return;
+    // An obsolete page is not stored, so its changes are requested again from the current cursor.
+    const syncedRevision = context.getState().plots[plotId]?.syncedRevision ?? -1;
+    if (isLastPage && syncedRevision >= page.revision) return;
   }
 }
 
