@@ -30,7 +30,13 @@ export const userSchema = z.object({
   isPanelExpert: z.boolean(),
   /** Who answers a farmer. `null` for advisors. */
   advisor: z
-    .object({ kind: advisorKindSchema, name: z.string().nullable(), isAvailable: z.boolean() })
+    .object({
+      kind: advisorKindSchema,
+      /** The technician's id. `null` for the panel, and while no technician is assigned. */
+      id: idSchema.nullable(),
+      name: z.string().nullable(),
+      isAvailable: z.boolean(),
+    })
     .nullable(),
   /** An invite to this user's contact that the account can still accept. */
   pendingInvite: invitePreviewSchema.extend({ code: z.string() }).nullable(),

@@ -12,6 +12,6 @@ export function getSenderLabel(
   if (senderId === reader?.id) return t('sender.you', { ns: 'feed' });
   if (senderName === null) return t('deletedUser');
   if (senderKind === 'panel') return t('sender.panel', { ns: 'feed', name: senderName });
-  const isCurrentTechnician = senderKind === 'technician' && reader?.advisor?.name === senderName;
+  const isCurrentTechnician = senderId === reader?.advisor?.id;
   return isCurrentTechnician ? t('sender.technician', { ns: 'feed' }) : senderName;
 }

@@ -23,6 +23,19 @@ export interface FeedMessage extends Message {
 
 type MessageEntry = Exclude<OutboxEntry, { type: 'createPlot' }>;
 
+export const EMPTY_MESSAGE_CONTENT = {
+  text: null,
+  mediaKeys: [],
+  media: [],
+  durationSec: null,
+  cropCheck: null,
+  replyToMessageId: null,
+  replyToTreatmentId: null,
+  recommendation: null,
+  event: null,
+  isRedacted: false,
+} satisfies Partial<Message>;
+
 export function getMessageKey({
   id,
   senderId,
@@ -100,6 +113,7 @@ function getSenderKind({ role, isPanelExpert }: User): Message['senderKind'] {
 const toUnsentMessage = weakMapMemoize((entry: MessageEntry, user: User): FeedMessage => {
   const identity = { id: entry.id, clientId: entry.id, senderId: user.id };
   return {
+    ...EMPTY_MESSAGE_CONTENT,
     ...identity,
     key: getMessageKey(identity),
     localStatus: entry.status,
@@ -109,16 +123,6 @@ const toUnsentMessage = weakMapMemoize((entry: MessageEntry, user: User): FeedMe
     revision: 0,
     senderName: user.name,
     senderKind: getSenderKind(user),
-    text: null,
-    mediaKeys: [],
-    media: [],
-    durationSec: null,
-    cropCheck: null,
-    replyToMessageId: null,
-    replyToTreatmentId: null,
-    recommendation: null,
-    event: null,
-    isRedacted: false,
     // Another phone may have set a time zone that this phone's older system does not know.
     season: getSeason(
       new Date(entry.composedAt),

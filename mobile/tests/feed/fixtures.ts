@@ -1,3 +1,5 @@
+import { EMPTY_MESSAGE_CONTENT } from '@/store/views/feed-message';
+
 export const PLOT_ID = 'plot';
 
 export const farmer = {
@@ -6,7 +8,7 @@ export const farmer = {
   name: 'Demo Farmer',
   language: 'en',
   timeZone: 'UTC',
-  advisor: { kind: 'technician', name: 'Demo Technician', isAvailable: true },
+  advisor: { kind: 'technician', id: 'technician', name: 'Demo Technician', isAvailable: true },
 };
 
 export const FROM_FARMER = { senderId: farmer.id, senderName: farmer.name, senderKind: 'farmer' };
@@ -14,6 +16,7 @@ export const FROM_FARMER = { senderId: farmer.id, senderName: farmer.name, sende
 /** A sent text from the technician. */
 export function createMessage(sequence, fields = {}) {
   return {
+    ...EMPTY_MESSAGE_CONTENT,
     id: `message-${sequence}`,
     key: `message-${sequence}`,
     clientId: null,
@@ -25,15 +28,6 @@ export function createMessage(sequence, fields = {}) {
     senderKind: 'technician',
     kind: 'text',
     text: `Note ${sequence}`,
-    mediaKeys: [],
-    media: [],
-    durationSec: null,
-    cropCheck: null,
-    replyToMessageId: null,
-    replyToTreatmentId: null,
-    recommendation: null,
-    event: null,
-    isRedacted: false,
     season: '2026',
     composedAt: null,
     createdAt: '2026-06-10T09:41:00',

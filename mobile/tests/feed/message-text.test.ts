@@ -17,7 +17,9 @@ test.each([
 
 test.each([
   [{}, 'Your technician'],
-  [{ senderName: 'Former Demo Technician' }, 'Former Demo Technician'],
+  [{ senderName: 'Demo Technician before a rename' }, 'Your technician'],
+  [{ senderId: 'former', senderName: 'Former Demo Technician' }, 'Former Demo Technician'],
+  [{ senderId: 'former' }, 'Demo Technician'],
   [{ senderKind: 'panel', senderName: 'Demo Expert' }, 'Expert panel · Demo Expert'],
   [{ senderName: null }, 'Deleted user'],
   [FROM_FARMER, 'You'],

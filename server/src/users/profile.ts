@@ -52,6 +52,7 @@ export async function getProfile(database: Database, userId: string): Promise<Us
     isPanelExpert: row.isPanelExpert,
     advisor: advisorKind && {
       kind: advisorKind,
+      id: row.technicianId,
       name: row.technicianName || null,
       isAvailable: advisorKind === 'panel' ? row.hasPanelExpert : row.technicianId !== null,
     },

@@ -23,7 +23,7 @@ test('signing up without an invite makes an independent farmer who waits for the
     phone: null,
     language: 'es',
     farmerType: 'independent',
-    advisor: { kind: 'panel', name: null, isAvailable: false },
+    advisor: { kind: 'panel', id: null, name: null, isAvailable: false },
   });
   const { code, text } = server.otpSender.messages.at(-1);
   expect(text).toBe(`${code} es su código de Plotside. Dura 10 minutos. No lo comparta.`);
@@ -142,7 +142,7 @@ test('a profile update changes only the given fields, and a new name reaches the
     name: 'Demo Grower',
     timeZone: 'Africa/Nairobi',
     farmerType: 'cooperative',
-    advisor: { kind: 'technician', name: 'Demo Technician', isAvailable: true },
+    advisor: { kind: 'technician', id: technician.id, name: 'Demo Technician', isAvailable: true },
     notificationSettings: { messages: false, treatments: true, plotClosed: true },
   });
   expect(await plotUpdate).toMatchObject({

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { EMPTY_MESSAGE_CONTENT } from '@/store/views/feed-message';
 
 const CREATED_AT = '2026-06-10T09:41:00.000Z';
 
@@ -27,7 +28,7 @@ const technician = createUser('technician', 'Demo Technician');
 const admin = createUser('admin', 'Demo Admin');
 const farmer = createUser('farmer', 'Demo Farmer', {
   farmerType: 'cooperative',
-  advisor: { kind: 'technician', name: technician.name, isAvailable: true },
+  advisor: { kind: 'technician', id: technician.id, name: technician.name, isAvailable: true },
 });
 
 /** The signed-in user of each screen group. */
@@ -46,6 +47,7 @@ let lastSequence = 0;
 function createMessage(sender, kind, fields) {
   const sequence = ++lastSequence;
   return {
+    ...EMPTY_MESSAGE_CONTENT,
     id: randomUUID(),
     clientId: randomUUID(),
     plotId,
@@ -55,16 +57,7 @@ function createMessage(sender, kind, fields) {
     senderName: sender.name,
     senderKind: sender.role,
     kind,
-    text: null,
     mediaKeys: fields.media?.map(({ key }) => key) ?? [],
-    media: [],
-    durationSec: null,
-    cropCheck: null,
-    replyToMessageId: null,
-    replyToTreatmentId: null,
-    recommendation: null,
-    event: null,
-    isRedacted: false,
     season: '2026',
     composedAt: null,
     createdAt: CREATED_AT,
