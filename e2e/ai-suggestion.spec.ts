@@ -2,7 +2,7 @@ import { drawLeaf } from '@plotside/dev/seed/drawings';
 import { fileNameClassifier } from '@plotside/dev/stand-ins/photo-classifier';
 import { getMessageRow, openFeed } from './support/feed';
 import { expect, test } from './support/fixtures';
-import { getButton, getField } from './support/treatments';
+import { getButton, getField } from './support/locators';
 
 const UNSURE_DIAGNOSIS = {
   hint: null,

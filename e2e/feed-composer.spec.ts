@@ -8,8 +8,8 @@ import {
   sendText,
 } from './support/feed';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { waitForMessages } from './support/photos';
-import { getButton } from './support/treatments';
 
 test('a message is copied or answered by a long press, and answered by a swipe', async ({
   server,

@@ -8,8 +8,8 @@ import {
   sendText,
 } from './support/feed';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { waitForMessages } from './support/photos';
-import { getButton } from './support/treatments';
 
 const HOUR_MS = 3_600_000;
 

@@ -106,7 +106,7 @@ test('older messages that load above a single one do not move it', async ({
   await expect(getJumpButton(page)).toBeHidden();
 });
 
-test('new messages follow a reader at the end, and never pull away one who scrolled up', async ({
+test('a new message scrolls the list only while the reader is at its end', async ({
   server,
   openPhone,
 }) => {

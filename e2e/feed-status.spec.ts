@@ -1,6 +1,7 @@
 import { fetchPlot, getComposer, getMessageRow, goBack, openFeed, sendText } from './support/feed';
 import { expect, test } from './support/fixtures';
-import { getButton, postRecommendation } from './support/treatments';
+import { getButton } from './support/locators';
+import { postRecommendation } from './support/treatments';
 
 const getBanner = (page, text) => page.getByRole('status').filter({ hasText: text });
 

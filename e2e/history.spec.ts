@@ -1,6 +1,7 @@
 import { getMessageRow, goBack, openFeed } from './support/feed';
 import { expect, test } from './support/fixtures';
-import { getButton, postRecommendation } from './support/treatments';
+import { getButton } from './support/locators';
+import { postRecommendation } from './support/treatments';
 
 /** More than the feed's first window and a new device's first page. */
 const RECENT_MESSAGE_COUNT = 120;

@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { getPlotCard, listRowTitles, openPlotDetails } from './support/plots';
-import { getButton, postRecommendation, withdrawRecommendation } from './support/treatments';
+import { postRecommendation, withdrawRecommendation } from './support/treatments';
 
 test('the inbox groups plots by farmer, longest wait first, and tracks corrections', async ({
   server,

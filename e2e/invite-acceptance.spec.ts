@@ -1,8 +1,8 @@
 import { chooseLanguage, enterLatestCode } from '@plotside/dev/testing/browser-sign-in';
 import { completeProfile, submitInviteCode } from './support/account';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 import { getPlotCard } from './support/plots';
-import { getButton, getField } from './support/treatments';
 
 const PHONE_NUMBER = '+254712345678';
 

@@ -1,8 +1,8 @@
 import { confirmAction } from './support/account';
 import { goBack, openFeed } from './support/feed';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 import { getPlotCard } from './support/plots';
-import { getButton, getField } from './support/treatments';
 
 async function sendEmailInvite(page, address) {
   await page.getByRole('radio', { name: 'E-mail' }).click();

@@ -1,6 +1,7 @@
 import { drawLeaf } from '@plotside/dev/seed/drawings';
 import { openFeed } from './support/feed';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { getLoadedImage } from './support/photos';
 
 async function sendReport(farmer, plotId) {
@@ -62,7 +63,7 @@ test('a bubble goes from placeholder to thumbnail, and only the viewer loads the
     await expect(getViewerImage(3)).toHaveJSProperty('naturalWidth', 1200);
   });
 
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await getButton(page, 'Close').click();
   await expect(tile).toBeInViewport();
 });
 

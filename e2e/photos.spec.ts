@@ -2,6 +2,7 @@ import { drawLeaf, drawWall } from '@plotside/dev/seed/drawings';
 import sharp from 'sharp';
 import { getDeliveryMark, getMessageRow, goBack, openFeed } from './support/feed';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import {
   chooseFiles,
   getLoadedImage,
@@ -38,7 +39,7 @@ test('a wall gets the retake prompt, and Send anyway posts it flagged', async ({
   await openFeed(advisor.page);
   await expect(advisor.page.getByText('May not show the crop')).toBeVisible();
 
-  await test.step("an advisor's photo is never questioned", async () => {
+  await test.step("an advisor's photo is never flagged", async () => {
     await sendPhotos(advisor.page, [await createWall()], 'This is the label');
     await expect(getLoadedImage(getMessageRow(page, 'This is the label'))).toBeAttached();
     await expect(advisor.page.getByText(RETAKE_PROMPT)).toBeHidden();
@@ -64,20 +65,20 @@ test('a check that ends after Send still prompts, and Retake replaces only that 
   await chooseFiles(page, 'Gallery', [await createWall(), await createLeaf(1)]);
   await wallCheck;
   await page.getByRole('textbox', { name: 'Caption' }).fill('Brown spots');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, 'Send').click();
   releaseChecks();
   await expect(page.getByText(RETAKE_PROMPT)).toBeVisible();
   await page.clock.resume();
 
   await chooseFiles(page, 'Retake', [await createLeaf(2)]);
   await expect(page.getByRole('button', { name: 'Shows a crop' })).toHaveCount(2);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, 'Send').click();
   expect(await waitForMessages(farmer, plot.id, 1)).toMatchObject([
     { text: 'Brown spots', media: [{ cropCheck: 'crop' }, { cropCheck: 'crop' }] },
   ]);
 });
 
-test('a check that hangs does not hold the report, and a late verdict prompts on its bubble', async ({
+test('a check that hangs does not block the report, and a late verdict prompts on its bubble', async ({
   server,
   openPhone,
 }) => {
@@ -90,7 +91,7 @@ test('a check that hangs does not hold the report, and a late verdict prompts on
   const firstReport = getMessageRow(page, 'First try');
   await expect(firstReport).toContainText(RETAKE_PROMPT);
   await chooseFiles(page, 'Retake', [await createLeaf()]);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, 'Send').click();
   await waitForMessages(farmer, plot.id, 2);
   await expect(firstReport).not.toContainText(RETAKE_PROMPT);
 });
@@ -147,7 +148,7 @@ test('photos leave the phone upright, within 1600 px, not enlarged and without m
     .toBuffer();
   expect(red).toBeGreaterThan(240);
 
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, 'Send').click();
   const [{ media }] = await waitForMessages(farmer, plot.id, 1);
   expect(media).toMatchObject([
     { width: 1200, height: 1600 },
@@ -184,7 +185,7 @@ test('bad, oversized and sixth files are named, and the other photos stay', asyn
 
   await page.getByRole('button', { name: 'Remove photo' }).click();
   await expect(page.getByText('4 of 5')).toBeVisible();
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, 'Send').click();
   const [{ media }] = await waitForMessages(farmer, plot.id, 1);
   expect(media).toHaveLength(4);
 });
@@ -205,7 +206,7 @@ test('offline, draft and queued photos survive restarts and arrive on reconnect'
   await restartApp();
   await openFeed(page);
   await page.getByRole('button', { name: 'Review 2 unsent photos' }).click();
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, 'Send').click();
   const report = getMessageRow(page, 'No signal here');
   await expect(getDeliveryMark(report, 'Waiting to send')).toBeVisible();
 

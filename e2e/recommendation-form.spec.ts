@@ -1,12 +1,7 @@
 import { getDeliveryMark, goBack, openFeed } from './support/feed';
 import { expect, test } from './support/fixtures';
-import {
-  fillRecommendation,
-  getButton,
-  getCard,
-  getField,
-  postRecommendation,
-} from './support/treatments';
+import { getButton, getField } from './support/locators';
+import { fillRecommendation, getCard, postRecommendation } from './support/treatments';
 
 async function listRecommendations(farmer, plotId) {
   const { messages } = await farmer.callRoute('listMessages', { params: { id: plotId } });

@@ -1,7 +1,8 @@
 import { getCalendarDate } from '@plotside/contract';
 import { getMessageRow, openFeed } from './support/feed';
 import { expect, test } from './support/fixtures';
-import { getButton, getCard, getField, openTreatment } from './support/treatments';
+import { getButton, getField } from './support/locators';
+import { getCard, openTreatment } from './support/treatments';
 
 const UTC_MINUS_11 = 'Pacific/Pago_Pago';
 const UTC_PLUS_14 = 'Pacific/Kiritimati';

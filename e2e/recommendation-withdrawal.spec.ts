@@ -2,12 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { confirmAction } from './support/account';
 import { getMessageRow, goBack, openFeed } from './support/feed';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getScreenText } from './support/locators';
 import {
-  getButton,
   getCard,
-  getField,
   getRelativeDate,
-  getScreenText,
   openTreatment,
   postRecommendation,
   withdrawRecommendation,

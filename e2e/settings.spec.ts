@@ -3,9 +3,9 @@ import { submitSignIn } from '@plotside/dev/testing/browser-sign-in';
 import { confirmAction, openTab } from './support/account';
 import { getMessageRow, goBack, openFeed } from './support/feed';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 import { sendPhotos } from './support/photos';
 import { getPlotCard } from './support/plots';
-import { getButton, getField } from './support/treatments';
 
 test('toggles, name and language reach the server, which obeys them', async ({
   server,

@@ -7,8 +7,8 @@ import {
 import { completeProfile, confirmAction, openTab } from './support/account';
 import { getDeliveryMark, getMessageRow, openFeed, sendText } from './support/feed';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 import { getPlotCard } from './support/plots';
-import { getButton, getField } from './support/treatments';
 
 test('signing up without an invite creates an independent farmer', async ({
   server,

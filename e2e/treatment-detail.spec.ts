@@ -1,15 +1,8 @@
 import { confirmAction } from './support/account';
 import { getComposer, getMessageRow, goBack, openFeed, sendText } from './support/feed';
 import { expect, test } from './support/fixtures';
-import {
-  getButton,
-  getCard,
-  getField,
-  getRelativeDate,
-  getScreenText,
-  openTreatment,
-  postRecommendation,
-} from './support/treatments';
+import { getButton, getField, getScreenText } from './support/locators';
+import { getCard, getRelativeDate, openTreatment, postRecommendation } from './support/treatments';
 
 function formatDayAndMonth(date) {
   return new Date(date).toLocaleDateString('en-GB', {

@@ -4,6 +4,7 @@ import { DEFAULT_MODEL_DIRECTORY } from '@plotside/server/vision/model-download'
 import { loadPhotoClassifier } from '@plotside/server/vision/onnx-classifier';
 import { getMessageRow, openFeed } from '../support/feed';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { pickPhotos, RETAKE_PROMPT, waitForMessages } from '../support/photos';
 
 const {
@@ -26,7 +27,7 @@ async function readSample(fileName) {
   };
 }
 
-test('the model questions a wall, accepts a maize leaf, and suggests its disease to the technician', async ({
+test('the model flags a wall, accepts a maize leaf, and suggests its disease to the technician', async ({
   server,
   openPhone,
 }) => {
@@ -43,7 +44,7 @@ test('the model questions a wall, accepts a maize leaf, and suggests its disease
   await pickPhotos(page, [await readSample('maize_rust.jpg')]);
   await expect(page.getByRole('button', { name: 'Photo 1: Shows a crop' })).toBeVisible();
   await page.getByRole('textbox', { name: 'Caption' }).fill('Second report');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, 'Send').click();
   expect(await waitForMessages(technician, plot.id, 2)).toMatchObject([
     { cropCheck: 'notCrop' },
     { cropCheck: 'crop' },

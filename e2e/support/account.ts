@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton, getField } from './treatments';
+import { getButton, getField } from './locators';
 
 export async function openTab(page: Page, name: 'Plots' | 'Inbox' | 'Settings'): Promise<void> {
   await page.getByRole('tab', { name }).click();

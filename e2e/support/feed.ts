@@ -3,9 +3,10 @@ import type { Plot } from '@plotside/contract';
 import type { ApiClient } from '@plotside/dev/testing/api-client';
 import { insertMessageHistory } from '@plotside/dev/testing/message-history';
 import type { TestServer } from '@plotside/dev/testing/test-server';
+import { getButton, getField } from './locators';
 
 export function getComposer(page: Page): Locator {
-  return page.getByRole('textbox', { name: 'Message', exact: true });
+  return getField(page, 'Message');
 }
 
 export function getMessageRow(page: Page, text: string | RegExp): Locator {
@@ -27,12 +28,12 @@ export async function openFeed(page: Page, plotName = 'North field'): Promise<vo
 
 export async function sendText(page: Page, text: string): Promise<void> {
   await getComposer(page).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, 'Send').click();
   await expect(getMessageRow(page, text).last()).toBeVisible();
 }
 
 export async function goBack(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
 }
 
 /** Long-presses a message's text and chooses one of its options. */

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Message } from '@plotside/contract';
 import type { ApiClient } from '@plotside/dev/testing/api-client';
+import { getButton } from './locators';
 
 export interface PickedFile {
   name: string;
@@ -18,7 +19,7 @@ export async function chooseFiles(
 ): Promise<void> {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: buttonName, exact: true }).click(),
+    getButton(page, buttonName).click(),
   ]);
   await chooser.setFiles(files.map((file) => ({ mimeType: 'image/jpeg', ...file })));
 }
@@ -33,7 +34,7 @@ export async function sendPhotos(page: Page, files: PickedFile[], caption = ''):
   await pickPhotos(page, files);
   const captionField = page.getByRole('textbox', { name: 'Caption' });
   await captionField.fill(caption);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, 'Send').click();
   await expect(captionField).toBeHidden();
 }
 

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { openFeed } from './feed';
-import { getButton, getField } from './treatments';
+import { getButton, getField } from './locators';
 
 export function getPlotCard(page: Page, name = 'North field'): Locator {
   return page.getByRole('button', { name });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 import type { PostRecommendationRequest, TreatmentItemInput } from '@plotside/contract';
 import type { ApiClient } from '@plotside/dev/testing/api-client';
+import { getButton, getField } from './locators';
 
 const DAY_MS = 86_400_000;
 
@@ -10,18 +11,7 @@ export function getRelativeDate(dayOffset: number): string {
   return new Date(Date.now() + dayOffset * DAY_MS).toISOString().slice(0, 10);
 }
 
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function getField(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('textbox', { name, exact: true });
-}
-
-/** Text on the focused screen. The feed stays mounted under its plot's other screens. */
-export function getScreenText(page: Page, text: string): Locator {
-  return page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)'));
-}
+export { getButton, getField, getScreenText } from './locators';
 
 export function getCard(page: Page, text: string): Locator {
   return page.getByRole('article').filter({ hasText: text });

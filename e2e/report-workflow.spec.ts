@@ -9,14 +9,9 @@ import {
   sendText,
 } from './support/feed';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 import { getLoadedImage, sendPhotos, waitForMessages } from './support/photos';
-import {
-  fillRecommendation,
-  getButton,
-  getCard,
-  getField,
-  openTreatment,
-} from './support/treatments';
+import { fillRecommendation, getCard, openTreatment } from './support/treatments';
 import { sendVoiceNote } from './support/voice';
 
 async function addPlot(page, name, crop) {
