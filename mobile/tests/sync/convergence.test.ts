@@ -8,13 +8,13 @@ import {
   userActions,
 } from '@plotside/dev/testing/workload';
 import { auditParticipants } from '@plotside/dev/testing/workload-audit';
+import { createLogger } from '@plotside/server/logger';
 import fc from 'fast-check';
-import { pino } from 'pino';
 import { expect, test } from 'vitest';
 import { FAST_RETRIES, registerServerHooks, server } from './fixtures';
 
 // Requests that a restart interrupts would be logged as errors.
-registerServerHooks({ logger: pino({ level: 'silent' }) });
+registerServerHooks({ logger: createLogger('silent') });
 
 const stepArbitrary = fc.record({
   participantIndex: fc.nat(2),
