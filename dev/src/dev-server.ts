@@ -11,7 +11,7 @@ import { createStandInDependencies } from './stand-ins/server-dependencies';
 import { testLogins } from './test-logins';
 
 async function loadClassifierOrStandIn(): Promise<PhotoClassifier> {
-  const modelDirectory = process.env.MODEL_DIRECTORY ?? DEFAULT_MODEL_DIRECTORY;
+  const modelDirectory = process.env.MODEL_DIRECTORY || DEFAULT_MODEL_DIRECTORY;
   try {
     await downloadModel(modelDirectory);
     return await loadPhotoClassifier({ modelDirectory });

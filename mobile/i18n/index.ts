@@ -6,6 +6,7 @@ import 'moment/locale/pt-br';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
 import { es } from './es';
+import nativeNames from './language-names.json';
 import { pt } from './pt';
 
 declare module 'i18next' {
@@ -16,11 +17,7 @@ declare module 'i18next' {
 }
 
 /** Each language under its own name. */
-export const languageNames: Record<Language, string> = {
-  en: 'English',
-  es: 'Español',
-  pt: 'Português',
-};
+export const languageNames: Record<Language, string> = nativeNames;
 
 const momentLocales: Record<Language, string> = { en: 'en', es: 'es', pt: 'pt-br' };
 

@@ -12,7 +12,7 @@ export function runWithStallTimeout<Result>(
 ): Promise<Result> {
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let isSettled = false;
+  let isFinished = false;
   let listenerRemovers: (() => void)[] = [];
 
   return new Promise<Result>((resolve, reject) => {
@@ -21,7 +21,7 @@ export function runWithStallTimeout<Result>(
       controller.abort();
     };
     const restartTimer = (extraMs = 0) => {
-      if (isSettled) return;
+      if (isFinished) return;
       const delayMs = timeoutMs + extraMs;
       clearTimeout(timer);
       timer = setTimeout(
@@ -38,7 +38,7 @@ export function runWithStallTimeout<Result>(
     restartTimer();
     transfer(controller.signal, restartTimer).then(resolve, reject);
   }).finally(() => {
-    isSettled = true;
+    isFinished = true;
     clearTimeout(timer);
     for (const removeListener of listenerRemovers) removeListener();
   });

@@ -88,9 +88,9 @@ export const addDraftPhoto = createSessionThunk(
 export const waitForCropChecks = createSessionThunk(
   'photos/waitForCropChecks',
   async (plotId: string, context) => {
-    const isSettled = (state: RootState) =>
+    const isCheckingFinished = (state: RootState) =>
       selectIsOffline(state) || !selectPhotoAttachments(state, plotId).some(isAwaitingCropCheck);
-    await waitForState(context, isSettled, context.options.cropCheckTimeoutMs);
+    await waitForState(context, isCheckingFinished, context.options.cropCheckTimeoutMs);
     return selectDraftPhotos(context.getState(), plotId);
   },
 );

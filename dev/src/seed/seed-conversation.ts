@@ -85,7 +85,7 @@ export class SeedConversation {
     return getCalendarDate(new Date(this.time.getTime() + offsetInDays * DAY_MS), 'UTC');
   }
 
-  /** Reads the feed as `client`, appends one message with `appendMessage`, and backdates it. */
+  /** Reads the feed as `client`, calls `appendMessage`, and sets that message's time to `this.time`. */
   private async recordStep(
     client: ApiClient,
     appendMessage: (client: ApiClient) => Promise<unknown>,

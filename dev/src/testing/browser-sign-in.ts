@@ -2,18 +2,18 @@ import type { Page } from '@playwright/test';
 import type { Language } from '@plotside/contract';
 import en from '@/i18n/en/auth.json' with { type: 'json' };
 import es from '@/i18n/es/auth.json' with { type: 'json' };
+import languageNames from '@/i18n/language-names.json' with { type: 'json' };
 import pt from '@/i18n/pt/auth.json' with { type: 'json' };
 import type { RecordingOtpSender } from '../stand-ins/otp-sender';
 
 const authTexts = { en, es, pt };
-const languageLabels: Record<Language, string> = { en: 'English', es: 'Español', pt: 'Português' };
 
 /** The first screen waits for the bundle, which Metro may still have to build. */
 const STARTUP_TIMEOUT_MS = 90_000;
 
 export async function chooseLanguage(page: Page, language: Language = 'en'): Promise<void> {
   await page
-    .getByRole('button', { name: languageLabels[language] })
+    .getByRole('button', { name: languageNames[language] })
     .click({ timeout: STARTUP_TIMEOUT_MS });
 }
 

@@ -90,7 +90,7 @@ export class SimulatedDevice {
     });
   }
 
-  /** Ends the process at once: its open transaction is lost, and its pending thunks never settle. */
+  /** Ends the process at once: its open transaction is lost, and its running thunks stay pending. */
   killApp(): void {
     this.process.abort();
     void this.client.stop();

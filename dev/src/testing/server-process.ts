@@ -15,8 +15,6 @@ export interface ServerProcessOptions {
   isSilent?: boolean;
 }
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 /** Bundles as the production build does, so that no TypeScript loader adds to time or memory. */
 async function buildEntry(): Promise<string> {
   const outfile = path.join(import.meta.dirname, `../../../server/.cache/${randomUUID()}.js`);

@@ -28,7 +28,7 @@ export function registerServerHooks(overrides?) {
   afterAll(() => server.stop());
 }
 
-/** Starts a device behind its own link, with shorthands for what a user does on it. */
+/** Starts a device behind its own link, with methods for what a user does on it. */
 export async function startPhone(account, { options, speed, ...settings } = {}) {
   const link = await startLink(server.url, speed);
   const device = await startDevice(link.url, {

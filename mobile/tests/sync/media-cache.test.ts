@@ -97,7 +97,7 @@ test('the cache evicts the least recently used file, and never an unsent one', a
   expect(phone.files.readFile(selectDraftPhotos(phone.state, plotId)[0].uri)).toBeDefined();
 });
 
-test('a full phone gives up cached media for a new note, then refuses and keeps what is queued', async () => {
+test('a full phone evicts cached media for a new note, then refuses and keeps what is queued', async () => {
   const { phone, farmer, plotId } = await startConversation();
   const cachedNote = await postVoiceNote(farmer, plotId);
   await phone.catchUp();

@@ -119,7 +119,7 @@ test('a socket that discards traffic times out, and the retry has the same clien
   expect(await listServerMessages(farmer, plotId)).toMatchObject([{ clientId }]);
 });
 
-test('messages outlast any number of failed connections and leave without a tap', async () => {
+test('messages stay queued through any number of failed connections, and are sent without a tap', async () => {
   const { phone, farmer, plotId } = await startConversation();
   await server.restart(async () => {
     for (const text of ['One', 'Two', 'Three']) await phone.sendText(plotId, text);
@@ -186,14 +186,14 @@ test('the background task is scheduled while entries wait, and sends them withou
   });
   phone.link.cut();
   await phone.waitForState((state) => !state.connection.isReconciled);
-  await phone.sendText(plotId, 'From the pocket');
+  await phone.sendText(plotId, 'Sent in the background');
   phone.client.setForeground(false);
   expect(phone.isBackgroundTaskScheduled).toBe(true);
   phone.link.restore();
 
   expect(await phone.client.flushOutbox()).toBe(true);
 
-  expect(listTexts(await listServerMessages(farmer, plotId))).toEqual(['From the pocket']);
+  expect(listTexts(await listServerMessages(farmer, plotId))).toEqual(['Sent in the background']);
   expect(phone.isBackgroundTaskScheduled).toBe(false);
 });
 

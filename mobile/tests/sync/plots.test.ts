@@ -90,7 +90,7 @@ test('an edit of an unsent plot arrives, even if an earlier attempt created the 
   expect(listNames((await farmer.callRoute('listPlots')).plots)).toEqual(['North field', 'Edited']);
 });
 
-test('a refused plot shows its reason, holds its messages, and sends them on Retry', async () => {
+test('a refused plot shows its reason, blocks its messages, and sends them on Retry', async () => {
   const { phone, farmer, plotId: firstPlotId } = await startConversation();
   await sql`insert into plots (id, farmer_id, advisor_id, name, crop)
     select gen_random_uuid(), farmer_id, advisor_id, name, crop
