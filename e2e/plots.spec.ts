@@ -1,9 +1,9 @@
 import { confirmAction } from './support/account';
-import { goBack, sendText } from './support/feed';
+import { getComposer, goBack, sendText } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { getPlotCard, listRowTitles, openPlotDetails, startNewPlot } from './support/plots';
 import { doubleTap } from './support/touch';
-import { getButton, getField } from './support/treatments';
+import { getButton, getField } from './support/locators';
 
 async function listPlots(farmer) {
   return (await farmer.callRoute('listPlots')).plots;
@@ -34,7 +34,8 @@ test('a saved plot is open with an empty feed, and can be edited and deleted', a
   await openPlotDetails(page);
   await getButton(page, 'Edit plot').click();
   await getField(page, 'Variety (optional)').fill(' H614 ');
-  await phone.tapNotification((await listPlots(farmer))[0].id);
+  const [{ id: plotId }] = await listPlots(farmer);
+  await phone.tapNotification(plotId);
   await getButton(page, 'Keep editing').click();
   await page.getByLabel('Area in hectares').fill('1,500');
   await getButton(page, 'Save').click();
@@ -48,6 +49,11 @@ test('a saved plot is open with an empty feed, and can be edited and deleted', a
   await goBack(page);
   await expect(page.getByRole('heading', { name: 'My plots' })).toBeVisible();
 
+  await startNewPlot(page, 'Hill field');
+  await phone.tapNotification(plotId);
+  await getButton(page, 'Discard').click();
+  await expect(page.getByRole('heading', { name: 'North field' })).toBeVisible();
+  await goBack(page);
   await openPlotDetails(page);
   // The second tap hits the feed's Back button, which must ignore it.
   await doubleTap(getButton(page, 'Back'), page.getByRole('heading', { name: 'North field' }));
@@ -80,7 +86,7 @@ test('a plot with messages is archived, and comes back by Restore or by a reply'
   await expect(getPlotCard(page)).toContainText('Clear the stalks');
 });
 
-test('the list puts unread plots first and marks unsent and failed messages', async ({
+test('the list puts unread plots first and marks drafts, unsent and failed messages', async ({
   server,
   openPhone,
 }) => {
@@ -108,6 +114,11 @@ test('the list puts unread plots first and marks unsent and failed messages', as
   await expect(getPlotCard(page, 'Hill field')).toContainText('Not sent. Tap to fix it.');
   await expect(page.getByRole('img', { name: 'Not sent yet' })).toHaveCount(0);
   await expect(getPlotCard(page, 'River field')).toContainText('Yellow leaves');
+
+  await getPlotCard(page, 'River field').click();
+  await getComposer(page).fill('And the roots');
+  await goBack(page);
+  await expect(getPlotCard(page, 'River field')).toContainText('Draft: message');
 });
 
 test('the pin comes from one location reading and is moved on the map', async ({
