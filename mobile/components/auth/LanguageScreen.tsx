@@ -8,6 +8,7 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
+import { FIXED_TEXT_MAXIMUM_SCALE } from '@/components/ui/theme';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -33,7 +34,11 @@ export function LanguagePicker({ onChosen }: { onChosen?: () => void }) {
         footer={
           <>
             <ErrorNotice message={chooseLanguage.errorMessage} />
-            <Text weight="semibold" className="text-center">
+            <Text
+              weight="semibold"
+              maxFontSizeMultiplier={FIXED_TEXT_MAXIMUM_SCALE}
+              className="text-center"
+            >
               {t('language.choose')}
             </Text>
             {languages.map((language) => (
@@ -47,12 +52,23 @@ export function LanguagePicker({ onChosen }: { onChosen?: () => void }) {
           </>
         }
       >
-        <View className="grow justify-center gap-2 py-6">
+        <View className="grow justify-center gap-2 py-2">
           <Illustration icon="sprout" />
-          <Text role="heading" size="display" weight="bold" className="mt-4 text-center">
+          <Text
+            role="heading"
+            size="display"
+            weight="bold"
+            allowFontScaling={false}
+            className="mt-4 text-center"
+          >
             Plotside
           </Text>
-          <Text color="secondary" className="px-4 text-center">
+          {/* At a larger scale, it would push the buttons off a small screen. */}
+          <Text
+            color="secondary"
+            maxFontSizeMultiplier={FIXED_TEXT_MAXIMUM_SCALE}
+            className="px-4 text-center"
+          >
             {t('language.tagline')}
           </Text>
         </View>

@@ -16,6 +16,8 @@ interface SignInFormProps {
   onCodeSent: (contact: string) => void;
   /** Shown under the main button. */
   footer?: ReactNode;
+  /** Shown under the fields. */
+  link?: ReactNode;
   /** Shown above the fields. */
   children: ReactNode;
 }
@@ -26,6 +28,7 @@ export function SignInForm({
   invite,
   onCodeSent,
   footer,
+  link,
   children,
 }: SignInFormProps) {
   const { t } = useTranslation(['auth', 'common']);
@@ -72,6 +75,7 @@ export function SignInForm({
         }
         onSubmit={sendCode.run}
       />
+      {link}
     </ScrollContent>
   );
 }

@@ -33,20 +33,20 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
           navigation.navigate('VerifyCode', { contact });
         }}
         footer={
-          <>
-            <Button
-              variant="secondary"
-              icon="ticket-confirmation-outline"
-              label={t('signIn.haveInvite')}
-              onPress={() => navigation.navigate('Invite')}
-            />
-            <Button
-              isCompact
-              variant="link"
-              label={t('settings:privacy.title')}
-              onPress={() => navigation.navigate('Privacy')}
-            />
-          </>
+          <Button
+            variant="secondary"
+            icon="ticket-confirmation-outline"
+            label={t('signIn.haveInvite')}
+            onPress={() => navigation.navigate('Invite')}
+          />
+        }
+        link={
+          <Button
+            isCompact
+            variant="link"
+            label={t('settings:privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
         }
       >
         {wasTokenRefused ? (

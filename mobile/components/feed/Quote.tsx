@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
 import { formatTreatmentSummary } from '@/components/treatments/treatment-text';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Text, type TextProps } from '@/components/ui/Text';
+import { FIXED_TEXT_MAXIMUM_SCALE } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useClock';
 import { useMessage } from '@/hooks/useMessage';
@@ -25,6 +26,11 @@ interface QuoteFrameProps extends SurfaceProps {
   children?: ReactNode;
 }
 
+/** At a larger scale, the composer's quote would push its input under the keyboard. */
+function QuoteText(props: TextProps) {
+  return <Text size="label" maxFontSizeMultiplier={FIXED_TEXT_MAXIMUM_SCALE} {...props} />;
+}
+
 function QuoteFrame({ title, thumbnail, surfaceClass, children }: QuoteFrameProps) {
   return (
     <View
@@ -32,9 +38,9 @@ function QuoteFrame({ title, thumbnail, surfaceClass, children }: QuoteFrameProp
     >
       <View className="w-1 self-stretch bg-brand-start" />
       <View className="mr-auto shrink px-2 py-1.5">
-        <Text size="label" weight="semibold" numberOfLines={2}>
+        <QuoteText weight="semibold" numberOfLines={2}>
           {title}
-        </Text>
+        </QuoteText>
         {children}
       </View>
       {!!thumbnail && <View className="p-0.5">{thumbnail}</View>}
@@ -54,9 +60,9 @@ export function MessageQuote({ message, surfaceClass }: SurfaceProps & { message
     >
       <View className="flex-row items-center gap-1">
         {icon && <Icon name={icon} size={16} color="secondary" />}
-        <Text size="label" color="secondary" numberOfLines={2} className="shrink">
+        <QuoteText color="secondary" numberOfLines={2} className="shrink">
           {text}
-        </Text>
+        </QuoteText>
       </View>
     </QuoteFrame>
   );
@@ -71,11 +77,11 @@ function TreatmentQuote({
   const today = useToday();
   return (
     <QuoteFrame title={item.product} surfaceClass={surfaceClass}>
-      <Text size="label" color={recommendation.withdrawnAt ? 'error' : 'primary'}>
+      <QuoteText color={recommendation.withdrawnAt ? 'error' : 'primary'}>
         {recommendation.withdrawnAt
           ? t('preview.recommendationWithdrawn')
           : formatTreatmentSummary(item, today)}
-      </Text>
+      </QuoteText>
     </QuoteFrame>
   );
 }

@@ -15,7 +15,7 @@ export function AmountRows({ tankField, ...inputs }: AmountInputs & { tankField:
         <DetailRow key={row.icon} {...row} />
       ))}
       {missingTexts.length > 0 && (
-        <Text size="label" color="secondary" className="mt-2">
+        <Text size="label" color="secondary" className="mt-3 border-t border-divider pt-3">
           {missingTexts.join(' ')}
         </Text>
       )}

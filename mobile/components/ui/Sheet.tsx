@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Text } from './Text';
+import { FIXED_TEXT_MAXIMUM_SCALE } from './theme';
 
 interface SheetProps extends OverlayProps {
   /** Takes the full height and leaves scrolling to a list among the children. */
@@ -20,7 +21,14 @@ export function Sheet({ hasList, children, ...overlayProps }: SheetProps) {
         style={{ paddingBottom: bottom }}
       >
         <View className="flex-row items-center gap-2 py-2 pl-5 pr-2">
-          <Text role="heading" size="title" weight="semibold" className="flex-1 py-2">
+          <Text
+            role="heading"
+            size="title"
+            weight="semibold"
+            numberOfLines={3}
+            maxFontSizeMultiplier={FIXED_TEXT_MAXIMUM_SCALE}
+            className="flex-1 py-2"
+          >
             {overlayProps.title}
           </Text>
           <IconButton

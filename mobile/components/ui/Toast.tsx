@@ -34,7 +34,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
         <View className="pointer-events-none absolute inset-x-4 mt-20 items-center" style={{ top }}>
           <View
             role="alert"
-            className="max-w-full rounded-card bg-primary px-4 py-3"
+            className="max-w-full rounded-card border-2 border-white bg-primary px-4 py-3"
             style={shadows.raised}
           >
             <Text color="white">{toast.message}</Text>
