@@ -2,6 +2,7 @@ import { limits } from '@plotside/contract';
 import { getDeliveryMark, goBack, openFeed, sendText } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { waitForMessages } from './support/photos';
+import { holdTouch } from './support/touch';
 import { holdRecordButton, sendVoiceNote, waitForRecordedDuration } from './support/voice';
 
 test('with the microphone denied, holding record leads to Settings and sends nothing', async ({
@@ -9,11 +10,10 @@ test('with the microphone denied, holding record leads to Settings and sends not
   openPhone,
 }) => {
   const { farmer, plot } = await server.createConversation();
-  const { page } = await openPhone({ account: farmer, permissions: [] });
+  const { page } = await openPhone({ account: farmer, permissions: [], hasTouch: true });
+  const prompt = page.getByRole('heading', { name: 'Allow the microphone' });
   await openFeed(page);
-  await holdRecordButton(page);
-  await expect(page.getByRole('heading', { name: 'Allow the microphone' })).toBeVisible();
-  await page.mouse.up();
+  await holdTouch(page.getByRole('button', { name: 'Record voice note' }), prompt);
 
   const settingsOpened = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
   await page.getByRole('button', { name: 'Open Settings' }).click();

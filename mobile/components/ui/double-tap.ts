@@ -8,16 +8,28 @@ let firstTouch = { time: -Infinity, pageX: 0, pageY: 0 };
 let pressedControlId: string | undefined;
 let isRepeatedTap = false;
 
-/** The root view's `onTouchStart`. It uses the event's time, because rendering delays the handler. */
-export function recordTouchStart({ nativeEvent, timeStamp }: GestureResponderEvent): void {
+/** Takes the time from the event, because rendering delays the handler on a slow phone. */
+function getTouch({ nativeEvent, timeStamp }: GestureResponderEvent): typeof firstTouch {
   const { pageX, pageY } = nativeEvent.changedTouches[0] ?? nativeEvent;
   // A browser's event has `timeStamp` only.
-  const time = nativeEvent.timestamp || timeStamp;
-  isRepeatedTap =
+  return { time: nativeEvent.timestamp || timeStamp, pageX, pageY };
+}
+
+/** Whether the touch that starts with `event` repeats one that has just pressed a control. */
+export function isRepeatedTouch(event: GestureResponderEvent): boolean {
+  if (!pressedControlId) return false;
+  const { time, pageX, pageY } = getTouch(event);
+  return (
     time - firstTouch.time < DOUBLE_TAP_TIMEOUT_MS &&
-    Math.hypot(pageX - firstTouch.pageX, pageY - firstTouch.pageY) < DOUBLE_TAP_DISTANCE_PX;
+    Math.hypot(pageX - firstTouch.pageX, pageY - firstTouch.pageY) < DOUBLE_TAP_DISTANCE_PX
+  );
+}
+
+/** The root view's `onTouchStart`. */
+export function recordTouchStart(event: GestureResponderEvent): void {
+  isRepeatedTap = isRepeatedTouch(event);
   if (isRepeatedTap) return;
-  firstTouch = { time, pageX, pageY };
+  firstTouch = getTouch(event);
   pressedControlId = undefined;
 }
 
@@ -26,7 +38,7 @@ export function recordTouchStart({ nativeEvent, timeStamp }: GestureResponderEve
  * did, such as a button of the screen or dialog that the first half opened.
  */
 export function acceptPress(controlId: string): boolean {
-  const isAccepted = !isRepeatedTap || (pressedControlId ?? controlId) === controlId;
+  const isAccepted = !isRepeatedTap || pressedControlId === controlId;
   if (isAccepted) pressedControlId = controlId;
   // A screen reader's or a keyboard's press comes without a touch.
   isRepeatedTap = false;

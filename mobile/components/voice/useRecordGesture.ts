@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { Animated, type GestureResponderHandlers } from 'react-native';
+import { isRepeatedTouch } from '@/components/ui/double-tap';
 import { voiceRecorder } from './microphone';
 
 const CANCEL_DISTANCE_PX = 110;
@@ -17,7 +18,8 @@ export function useRecordGesture(onHold: () => void) {
   }
 
   const handlers: GestureResponderHandlers = {
-    onStartShouldSetResponder: () => true,
+    // The microphone takes the place of Send, so a double tap on Send ends on it.
+    onStartShouldSetResponder: (event) => !isRepeatedTouch(event),
     onResponderTerminationRequest: () => false,
     onResponderGrant({ nativeEvent: { pageX, pageY } }) {
       origin.current = { pageX, pageY };
