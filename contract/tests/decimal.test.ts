@@ -22,6 +22,8 @@ describe('parseDecimal', () => {
     ['1.000', [1, 1000]],
     ['1,500', [1.5, 1500]],
     ['12 500', [12.5, 12500]],
+    ['025', [0.25, 25]],
+    ['005', [0.05, 5]],
   ])('returns both readings of %j', (text, candidates) => {
     expect(parseDecimal(text)).toEqual({ status: 'ambiguous', candidates });
   });

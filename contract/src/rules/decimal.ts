@@ -5,10 +5,12 @@ export type ParsedDecimal =
   | { status: 'valid'; value: number }
   | { status: 'empty' }
   | { status: 'invalid' }
-  /** The separator may be a decimal mark (first candidate) or a thousands separator (second). */
+  /** The text has a reading with a decimal mark (first candidate) and one without (second). */
   | { status: 'ambiguous'; candidates: [number, number] };
 
 const AMBIGUOUS_PATTERN = /^-?[1-9]\d{0,2}[., ]\d{3}$/;
+/** What remains of "0,25" when a keypad ignores the comma. */
+const LEADING_ZERO_PATTERN = /^-?0+[1-9]\d*$/;
 const PLAIN_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 /** Thousands groups followed by a different decimal mark, as in "1.234,5". */
 const GROUPED_PATTERN = /^-?[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*(?!\1)[.,]\d+$/;
@@ -26,6 +28,9 @@ export function parseDecimal(input: string): ParsedDecimal {
   if (AMBIGUOUS_PATTERN.test(text)) {
     const readAs = (separator: string) => Number(text.replace(/[., ]/, separator));
     return { status: 'ambiguous', candidates: [readAs('.'), readAs('')] };
+  }
+  if (LEADING_ZERO_PATTERN.test(text)) {
+    return { status: 'ambiguous', candidates: [Number(text.replace('0', '0.')), Number(text)] };
   }
   const groupSeparator = GROUPED_PATTERN.exec(text)?.[1];
   const plainText = groupSeparator ? text.replaceAll(groupSeparator, '') : text;
