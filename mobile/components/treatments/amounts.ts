@@ -64,7 +64,10 @@ function createQuantity(dividend: Big, divisor: number, unit: Quantity['unit']):
   };
 }
 
-/** `dividend / divisor` mL or g, in L or kg from `largeUnitMinimum` up. 1.125 L stays 1125 mL. */
+/**
+ * `dividend / divisor` mL or g, in L or kg from `largeUnitMinimum` up. 1.125 L stays 1125 mL, and
+ * 0.375 kg stays 375 g.
+ */
 function createProductQuantity(
   dividend: Big,
   divisor: number,
@@ -74,7 +77,8 @@ function createProductQuantity(
   const { large, small } = productUnits[doseUnit];
   const quantity = createQuantity(dividend, divisor, small);
   const largeValue = Decimal(quantity.value).div(SMALL_UNITS_PER_LARGE);
-  return largeValue.gte(largeUnitMinimum) && !isAmbiguous(largeValue)
+  const isLongFraction = largeValue.lt(1) && !largeValue.round(1).eq(largeValue);
+  return largeValue.gte(largeUnitMinimum) && !isLongFraction && !isAmbiguous(largeValue)
     ? { ...quantity, value: largeValue.toFixed(), unit: large }
     : quantity;
 }

@@ -1,5 +1,7 @@
 import type { TreatmentItem } from '@plotside/contract';
 import moment from 'moment';
+import type { Treatment } from '@/store/recommendations';
+import { isSameProduct } from './treatment-status';
 
 type Application = Pick<
   TreatmentItem,
@@ -9,6 +11,39 @@ type Application = Pick<
 export interface ReentryInterval {
   completedAt: string;
   hours: number;
+}
+
+/** Lists the items of every recommendation in the chain of corrections of `recommendationId`. */
+function listCorrectionItems(
+  treatments: readonly Treatment[],
+  recommendationId: string,
+): TreatmentItem[] {
+  const correction = treatments.find(
+    ({ recommendation, message }) =>
+      recommendation.replacedRecommendationId === recommendationId &&
+      message.localStatus === 'sent',
+  )?.recommendation;
+  return correction ? [...correction.items, ...listCorrectionItems(treatments, correction.id)] : [];
+}
+
+/**
+ * Returns `item` with the longest intervals that it or a correction of it gives for its product.
+ * A correction never shortens an interval, since the original dose is what was applied.
+ */
+export function applyCorrectedIntervals(
+  item: TreatmentItem,
+  treatments: readonly Treatment[],
+): TreatmentItem {
+  const versions = [item, ...listCorrectionItems(treatments, item.recommendationId)].filter(
+    (version) => isSameProduct(version, item),
+  );
+  const findLongest = (field: 'harvestIntervalDays' | 'reentryIntervalHours') =>
+    Math.max(...versions.map((version) => version[field] ?? 0)) || item[field];
+  return {
+    ...item,
+    harvestIntervalDays: findLongest('harvestIntervalDays'),
+    reentryIntervalHours: findLongest('reentryIntervalHours'),
+  };
 }
 
 /**

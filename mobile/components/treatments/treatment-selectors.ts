@@ -10,6 +10,7 @@ import {
 } from '@/store/recommendations';
 import type { RootState } from '@/store/root-reducer';
 import { selectIsAdvisor } from '@/store/session';
+import { applyCorrectedIntervals } from './safety-intervals';
 
 /** The queued or failed withdrawal or correction of a recommendation. */
 export function selectUnsentWithdrawal(state: RootState, plotId: string, recommendationId: string) {
@@ -51,7 +52,7 @@ export const selectAppliedItems = createSelector(
     );
     return treatments.flatMap(({ item }) => {
       const completedAt = item.completedAt ?? unsentDates.get(item.id);
-      return completedAt ? { ...item, completedAt } : [];
+      return completedAt ? { ...applyCorrectedIntervals(item, treatments), completedAt } : [];
     });
   },
 );

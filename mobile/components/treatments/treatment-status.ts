@@ -38,6 +38,11 @@ export function isTreatmentOpen({ item, recommendation, message }: Treatment): b
   return message.localStatus === 'sent' && item.status === 'planned' && !recommendation.withdrawnAt;
 }
 
+/** Ignores case, accents and spacing. */
+export function isSameProduct(first: { product: string }, second: { product: string }): boolean {
+  return normalizeSearchText(first.product) === normalizeSearchText(second.product);
+}
+
 export function isBeforeWindow({ timingStart }: TimingWindow, date: string): boolean {
   return !!timingStart && date < timingStart;
 }
@@ -69,6 +74,14 @@ export function listOpenTreatments(treatments: readonly Treatment[], today: stri
   ];
 }
 
+/** Lists the items that are still to be applied, including queued ones and excluding stale ones. */
+export function listPlannedItems(treatments: readonly Treatment[], today: string): TreatmentItem[] {
+  return treatments
+    .filter((treatment) => treatment.message.localStatus !== 'failed' && !isStale(treatment, today))
+    .filter(({ item, recommendation }) => item.status === 'planned' && !recommendation.withdrawnAt)
+    .map(({ item }) => item);
+}
+
 /**
  * Lists the recently withdrawn items that were not applied. A product that is open or was
  * recommended again is left out. `treatments` is in feed order.
@@ -84,7 +97,7 @@ export function listRecentWithdrawals(
       (other, otherIndex) =>
         !other.recommendation.withdrawnAt &&
         (otherIndex > index || isTreatmentOpen(other)) &&
-        normalizeSearchText(other.item.product) === normalizeSearchText(item.product),
+        isSameProduct(other.item, item),
     );
   });
 }

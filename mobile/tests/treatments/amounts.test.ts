@@ -36,6 +36,7 @@ describe('amounts to mix', () => {
     [0.1, 'L/ha', null, null, 3, undefined, '0.3 L'],
     [0.1, 'L/ha', null, null, 0.05, undefined, '5 mL'],
     [0.01, 'kg/ha', null, null, 3, undefined, '30 g'],
+    [0.25, 'kg/ha', null, null, 1.5, undefined, '375 g'],
     [0.75, 'L/ha', null, null, 1.5, undefined, '1125 mL'],
     [0.075, 'g/L', null, 15, null, 'about 1.13 g in 15 L of water', undefined],
     [250, 'kg/ha', null, null, 10, undefined, '2500 kg'],
