@@ -46,11 +46,12 @@ test('the form names each error, suggests products and previews the amounts', as
     preview.getByRole('group', { name: 'For the 0.25 ha to treat, 375 g' }),
   ).toBeVisible();
 
-  const chooseDay = async (label, day) => {
+  const chooseDay = async (label, day, { isNextMonth = false } = {}) => {
     await page.getByRole('button', { name: `${label}:` }).click();
+    if (isNextMonth) await getButton(page, 'Next month').click();
     await page.getByRole('dialog').getByText(day, { exact: true }).click();
   };
-  await chooseDay('From', '15');
+  await chooseDay('From', '15', { isNextMonth: true });
   await chooseDay('To', '10');
   await expect(page.getByText('The end cannot be before the start')).toBeVisible();
   await chooseDay('From', '9');
@@ -59,8 +60,18 @@ test('the form names each error, suggests products and previews the amounts', as
   await getButton(page, 'Water and waiting times').click();
   await getField(page, 'Water volume (L/ha)').fill('300');
   await getField(page, 'Days to wait before harvest').fill('14');
+
+  await test.step('an unlikely dose is questioned and can be edited', async () => {
+    await getField(page, 'Dose').fill('1500');
+    await getButton(page, 'Send to farmer').click();
+    await expect(page.getByRole('dialog')).toContainText('If you mean 1500 g/ha, enter 1.5.');
+    await getButton(page, 'Go back and edit').click();
+    await getField(page, 'Dose').fill('1.5');
+  });
+
   await getButton(page, 'Send to farmer').click();
   await expect(getDeliveryMark(getCard(page, 'Rust'), 'Sent')).toBeVisible();
+  await expect(getCard(page, 'Rust')).toContainText('Area to treat: 0.25 ha');
   expect(await listRecommendations(farmer, plot.id)).toMatchObject([
     {
       treatedAreaHa: 0.25,
@@ -111,10 +122,15 @@ test('removing a treatment keeps each dose with its product, and ten is the limi
     '2 L/ha',
     '5 mL/L',
   ]);
+  await postRecommendation(technician, plot.id, [{ dose: 3 }]);
+  await expect(page.getByText('3 L/ha', { exact: true })).toBeAttached();
   await getButton(page, 'Send to farmer').click();
+  await expect(page.getByRole('dialog')).toContainText('already planned for this plot (3 L/ha');
+  await getButton(page, 'Send anyway').click();
   await expect
     .poll(() => listRecommendations(farmer, plot.id))
     .toMatchObject([
+      { items: [{ dose: 3 }] },
       {
         items: [
           { product: 'Copper fungicide', dose: 2, unit: 'L/ha' },
@@ -154,6 +170,7 @@ test('a draft stays with its plot through a restart, and is posted offline', asy
   }
   await goBack(page);
   await goBack(page);
+  await expect(page.getByText('Recommendation not finished')).toBeVisible();
   await openFeed(page, 'River terrace');
   await getButton(page, 'Write recommendation').click();
   await expect(getField(page, 'Diagnosis')).toHaveValue('');

@@ -43,6 +43,10 @@ test('a correction strikes the old card through and warns that it was applied', 
   await expect(getField(technicianPage, 'Water volume (L/ha)')).toHaveValue('200');
   await getField(technicianPage, 'What changed (optional)').fill('The dose was ten times too high');
   await getField(technicianPage, 'Dose').first().fill('2');
+  await goBack(technicianPage);
+  await getButton(technicianPage, 'Continue correction').click();
+  await getButton(technicianPage, 'Water and waiting times').click();
+  await getField(technicianPage, 'Days to wait before harvest').last().fill('30');
   await getButton(technicianPage, 'Send correction').click();
   await expect(getMessageRow(technicianPage, 'Recommendation corrected')).toBeVisible();
   await goBack(technicianPage);
@@ -67,6 +71,8 @@ test('a correction strikes the old card through and warns that it was applied', 
   const newCard = getCard(page, 'New, corrected recommendation');
   await expect(newCard).toBeInViewport();
   await expect(newCard).toContainText('The earlier recommendation was already applied');
+  await expect(newCard).toContainText('Wait 30 days before harvest');
+  await expect(getScreenText(page, 'Do not harvest before')).toBeVisible();
   await expect(newCard.getByRole('button', { name: 'Copper fungicide 2 L/ha' })).toBeVisible();
   await expect(technicianPage.getByText('Correction not seen')).toHaveCount(0);
 });

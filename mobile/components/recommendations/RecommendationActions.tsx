@@ -3,34 +3,40 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectRecommendationForm } from '@/store/drafts';
 
-/** The advisor's Correct and Withdraw buttons for a sent recommendation. */
+/** Correct and Withdraw, for a sent recommendation. A correction's draft outlasts a withdrawal. */
 export function RecommendationActions({ recommendation }: { recommendation: Recommendation }) {
   const { t } = useTranslation('recommendations');
   const navigation = useNavigation();
-  const { id, plotId } = recommendation;
+  const { id, plotId, withdrawnAt } = recommendation;
+  const hasDraft = useAppSelector((state) => !!selectRecommendationForm(state, plotId, id));
+  if (withdrawnAt && !hasDraft) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
         isCompact
         variant="secondary"
         icon="pencil-outline"
-        label={t('card.correct')}
+        label={t(hasDraft ? 'card.continueCorrection' : 'card.correct')}
         className="max-w-full grow"
         onPress={() =>
           navigation.navigate('WriteRecommendation', { plotId, replacedRecommendationId: id })
         }
       />
-      <Button
-        isCompact
-        variant="secondary"
-        icon="cancel"
-        label={t('card.withdraw')}
-        className="max-w-full grow"
-        onPress={() =>
-          navigation.navigate('WithdrawRecommendation', { plotId, recommendationId: id })
-        }
-      />
+      {!withdrawnAt && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="cancel"
+          label={t('card.withdraw')}
+          className="max-w-full grow"
+          onPress={() =>
+            navigation.navigate('WithdrawRecommendation', { plotId, recommendationId: id })
+          }
+        />
+      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import {
   selectCanAdvise,
   selectLatestCorrection,
 } from '@/components/treatments/treatment-selectors';
+import { formatMeasurement } from '@/components/treatments/treatment-text';
 import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +14,7 @@ import { shadows } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppSelector } from '@/hooks/useStore';
 import type { FeedMessage } from '@/store/feed';
+import { selectPlot } from '@/store/plots';
 import { selectIsUndelivered } from '@/store/recommendations';
 import { EditUnsentButton } from './EditUnsentButton';
 import { RecommendationActions } from './RecommendationActions';
@@ -43,6 +45,20 @@ function CardHeader({ recommendation }: { recommendation: Recommendation }) {
         {title}
       </Text>
     </Surface>
+  );
+}
+
+/** Shown only when the plan is not for the plot's whole area. */
+function TreatedArea({ recommendation }: { recommendation: Recommendation }) {
+  const { t } = useTranslation('recommendations');
+  const { plotId, treatedAreaHa, items, withdrawnAt } = recommendation;
+  const plotAreaHa = useAppSelector((state) => selectPlot(state, plotId)?.areaHa);
+  if (withdrawnAt || items.length === 0 || !treatedAreaHa || treatedAreaHa === plotAreaHa)
+    return null;
+  return (
+    <Text size="label" weight="semibold">
+      {t('card.area', { area: formatMeasurement(treatedAreaHa, 'ha') })}
+    </Text>
   );
 }
 
@@ -82,6 +98,7 @@ export function RecommendationCard({ message, footer, onLongPress }: Recommendat
         >
           {diagnosis}
         </Text>
+        <TreatedArea recommendation={recommendation} />
         {items.map((item, index) => (
           <TreatmentRow
             key={index}
@@ -94,11 +111,9 @@ export function RecommendationCard({ message, footer, onLongPress }: Recommendat
             {t(isUndelivered ? 'card.unsent' : 'card.unconfirmed')}
           </Text>
         )}
-        {canAdvise && isSent && !withdrawnAt && (
-          // The key discards the dialog's state when the list recycles this card.
-          <RecommendationActions key={message.key} recommendation={recommendation} />
-        )}
+        {canAdvise && isSent && <RecommendationActions recommendation={recommendation} />}
         {canAdvise && isUndelivered && (
+          // The key discards the dialog's state when the list recycles this card.
           <EditUnsentButton key={message.key} recommendation={recommendation} />
         )}
         {footer}

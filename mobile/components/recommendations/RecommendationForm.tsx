@@ -1,7 +1,7 @@
 import type { Recommendation } from '@plotside/contract';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatArea, getPlotName, joinDetails } from '@/components/plots/plot-text';
+import { formatArea, getCropName, getPlotName, joinDetails } from '@/components/plots/plot-text';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -17,11 +17,12 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { getLanguage } from '@/i18n';
 import type { PlotSummary } from '@/store/plots';
 import { refreshProducts } from '@/store/preferences';
-import { postRecommendation } from '@/store/recommendation-actions';
 import { CorrectionNotices } from './CorrectionNotices';
 import { DiagnosisField } from './DiagnosisField';
 import { PlanFields } from './PlanFields';
+import { PlanWarningDialog } from './PlanWarningDialog';
 import { createFormValues } from './recommendation-form';
+import { usePlanSubmission } from './usePlanSubmission';
 import { useRecommendationDraft } from './useRecommendationDraft';
 
 interface RecommendationFormProps {
@@ -44,18 +45,7 @@ export function RecommendationForm({ plot, original }: RecommendationFormProps) 
   const { errors, isSubmitted } = form.formState;
   useEffect(() => void dispatch(refreshProducts()), [dispatch]);
 
-  const submission = useAsyncAction(
-    form.handleSubmit(async ({ withdrawalReason, ...fields }) => {
-      const correction =
-        original && !original.withdrawnAt
-          ? { replacedRecommendationId: original.id, withdrawalReason }
-          : {};
-      await dispatch(
-        postRecommendation({ plotId: plot.id, formKey: original?.id, ...fields, ...correction }),
-      ).unwrap();
-      goBack();
-    }),
-  );
+  const submission = usePlanSubmission(form, plot, original);
   const deletion = useAsyncAction(() => deleteDraft().then(goBack));
   // Queueing the correction itself marks the original as withdrawn.
   const isCorrection = !!original && (!original.withdrawnAt || submission.isPending);
@@ -72,7 +62,7 @@ export function RecommendationForm({ plot, original }: RecommendationFormProps) 
       <Button
         label={t(isCorrection ? 'form.submitCorrection' : 'form.submit')}
         isPending={submission.isPending}
-        onPress={submission.run}
+        onPress={submission.submit}
       />
     </>
   );
@@ -80,7 +70,7 @@ export function RecommendationForm({ plot, original }: RecommendationFormProps) 
     <Screen>
       <Header
         title={t(isCorrection ? 'form.correctionTitle' : 'title')}
-        subtitle={joinDetails(getPlotName(plot), formatArea(plot.areaHa))}
+        subtitle={joinDetails(getPlotName(plot), formatArea(plot.areaHa), getCropName(plot))}
         action={
           hasDraft && (
             <IconButton
@@ -104,6 +94,11 @@ export function RecommendationForm({ plot, original }: RecommendationFormProps) 
         <DiagnosisField form={form} plotId={plot.id} />
         <PlanFields form={form} plotAreaHa={plot.areaHa} />
       </ScrollContent>
+      <PlanWarningDialog
+        warnings={submission.warnings}
+        onConfirm={submission.confirm}
+        onClose={submission.dismissWarnings}
+      />
       <Dialog
         icon="trash-can-outline"
         title={t('discard.title')}

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useClock';
 import type { Treatment } from '@/store/recommendations';
+import { ItemInstructions } from './ItemInstructions';
 
 interface TreatmentRowProps {
   treatment: Treatment;
@@ -29,28 +30,28 @@ export function TreatmentRow({ treatment, onLongPress }: TreatmentRowProps) {
         navigation.navigate('Treatment', { plotId: item.plotId, treatmentId: item.id })
       }
       onLongPress={onLongPress}
-      className="min-h-touch flex-row items-center gap-1 rounded-xl bg-feed py-2.5 pl-3 pr-1.5"
+      className="min-h-touch rounded-xl bg-feed py-2.5 pl-3 pr-1.5"
     >
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <View className="max-w-full">
-          <Text weight="semibold" {...textProps}>
-            {item.product}
-          </Text>
-          <View className="flex-row flex-wrap">
-            <Text size="label" weight="semibold" {...textProps}>
-              {formatDose(item)}
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <View className="max-w-full">
+            <Text weight="semibold" {...textProps}>
+              {item.product}
             </Text>
-            <Text size="label" color="secondary">
-              {'\u00A0·\u00A0'}
-            </Text>
-            <Text size="label" color="secondary" {...textProps}>
-              {formatTimingWindow(item, today)}
-            </Text>
+            <View className="flex-row flex-wrap gap-x-3">
+              <Text size="label" weight="semibold" {...textProps}>
+                {formatDose(item)}
+              </Text>
+              <Text size="label" color="secondary" {...textProps}>
+                {formatTimingWindow(item, today)}
+              </Text>
+            </View>
           </View>
+          <TreatmentStatusBadge treatment={treatment} />
         </View>
-        <TreatmentStatusBadge treatment={treatment} />
+        {isSent && <Icon name="chevron-right" size={20} color="secondary" />}
       </View>
-      {isSent && <Icon name="chevron-right" size={20} color="secondary" />}
+      {!recommendation.withdrawnAt && <ItemInstructions item={item} />}
     </Touchable>
   );
 }

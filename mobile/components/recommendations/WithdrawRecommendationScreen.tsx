@@ -46,7 +46,6 @@ export function WithdrawRecommendationScreen({ route }: ScreenProps<'WithdrawRec
       <ErrorNotice message={withdrawal.errorMessage} />
       <Button
         variant="destructive"
-        icon="cancel"
         label={t('withdraw.title')}
         isPending={withdrawal.isPending}
         onPress={withdrawal.run}
