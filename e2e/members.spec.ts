@@ -13,7 +13,9 @@ async function sendEmailInvite(page, address) {
 
 test('a technician sends, shares, revokes and repeats invites', async ({ server, openPhone }) => {
   const technician = await server.createAccount('technician');
-  await technician.callRoute('createInvite', { body: { contact: 'late@example.com' } });
+  await technician.callRoute('createInvite', {
+    body: { contact: 'late@example.com', language: 'es' },
+  });
   await server.context.database
     .updateTable('invites')
     .set({ expiresAt: new Date(Date.now() - 60_000) })
@@ -43,6 +45,10 @@ test('a technician sends, shares, revokes and repeats invites', async ({ server,
   await getButton(page, 'Invite again').click();
   await expect(page.getByText('Pending', { exact: true })).toBeVisible();
   await expect(getButton(page, 'Invite again')).toBeHidden();
+  expect((await technician.callRoute('listInvites')).invites[0]).toMatchObject({
+    status: 'pending',
+    language: 'es',
+  });
   await goBack(page);
   await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
   await expect(getButton(page, 'Members')).toBeHidden();

@@ -19,6 +19,7 @@ export const inviteSchema = z.object({
   /** The advisor to whom an invited farmer is assigned. */
   technicianId: idSchema.nullable(),
   contact: z.string(),
+  language: languageSchema,
   status: z.enum(['pending', 'accepted', 'expired']),
   expiresAt: instantSchema,
 });

@@ -8,3 +8,10 @@ export function formatContact(address: string): string {
 export function getContactText({ phone, email }: { phone: string | null; email: string | null }) {
   return formatContact(phone ?? email ?? '');
 }
+
+/** Whether `query` is part of the E.164 number `phone`, in any grouping and with or without a leading 0. */
+export function matchesPhone(phone: string | null | undefined, query: string): boolean {
+  return (
+    /^[\d\s()+.-]+$/.test(query) && !!phone?.includes(query.replace(/\D/g, '').replace(/^0+/, ''))
+  );
+}

@@ -72,12 +72,16 @@ function PendingInviteActions({ invite: { code, contact } }: { invite: Invite })
   );
 }
 
-function InviteAgainButton({ invite: { contact, role, technicianId } }: { invite: Invite }) {
+function InviteAgainButton({
+  invite: { contact, role, technicianId, language },
+}: {
+  invite: Invite;
+}) {
   const { t } = useTranslation('invites');
   const showToast = useToast();
   const [createInvite] = useCreateInviteMutation();
   const { run, isPending } = useAsyncAction(async () => {
-    await createInvite({ contact, role, technicianId }).unwrap();
+    await createInvite({ contact, role, technicianId, language }).unwrap();
     showToast(t('form.sent', { contact: formatContact(contact) }));
   }, showToast);
   return (

@@ -1,4 +1,4 @@
-import { normalizeSearchText, type Member } from '@plotside/contract';
+import type { Member } from '@plotside/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,27 +16,9 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useAppSelector } from '@/hooks/useStore';
 import { useMembersQuery } from '@/store/directory-api';
 import { selectUser } from '@/store/session';
+import { buildMemberRows } from './member-rows';
 import { MemberCard } from './MemberCard';
 import { MemberTransfer } from './MemberTransfer';
-
-const SECTIONS = ['unassigned', 'advisors', 'farmers'] as const;
-
-function getSection({ role, advisorId }: Member): (typeof SECTIONS)[number] {
-  if (role !== 'farmer') return 'advisors';
-  return advisorId ? 'farmers' : 'unassigned';
-}
-
-/** Lists the members that match `searchText`, each section after its name. */
-function buildMemberRows(members: Member[], searchText: string) {
-  const term = normalizeSearchText(searchText);
-  const matches = members.filter(({ name, phone, email }) =>
-    normalizeSearchText(`${name} ${phone ?? email}`).includes(term),
-  );
-  return SECTIONS.flatMap((section) => {
-    const sectionMembers = matches.filter((member) => getSection(member) === section);
-    return sectionMembers.length > 0 ? [section, ...sectionMembers] : [];
-  });
-}
 
 function MemberList() {
   const { t } = useTranslation(['invites', 'inbox']);

@@ -108,13 +108,14 @@ export async function deleteInvites(database: Database, contact: string): Promis
 }
 
 export function toInvite(row: InviteRow): Invite {
-  const { code, role, cooperativeId, technicianId, contact, status, expiresAt } = row;
+  const { code, role, cooperativeId, technicianId, contact, language, status, expiresAt } = row;
   return {
     code,
     role,
     cooperativeId,
     technicianId,
     contact,
+    language,
     status: status === 'pending' && expiresAt <= new Date() ? 'expired' : status,
     expiresAt: expiresAt.toISOString(),
   };
