@@ -8,7 +8,7 @@ import type { PlanWarning } from './plan-warnings';
 interface PlanWarningDialogProps {
   /** The dialog is open while this is not empty. */
   warnings: readonly PlanWarning[];
-  onConfirm: () => void;
+  onConfirm: () => unknown;
   onClose: () => void;
 }
 

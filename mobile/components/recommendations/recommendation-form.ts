@@ -23,12 +23,18 @@ export const dosageFormSchema = z.object({
 
 export const areaFormSchema = decimalTextSchema.pipe(areaHaSchema.nullable());
 
+/** A whole number has no decimal mark to lose, so "07" is 7. */
+const integerTextSchema = z
+  .string()
+  .overwrite((text) => text.replace(/^\s*0+(?=\d)/, ''))
+  .pipe(decimalTextSchema);
+
 const itemFormSchema = z
   .object({
     ...itemShape,
     ...dosageFormSchema.shape,
-    harvestIntervalDays: decimalTextSchema.pipe(itemShape.harvestIntervalDays.unwrap()),
-    reentryIntervalHours: decimalTextSchema.pipe(itemShape.reentryIntervalHours.unwrap()),
+    harvestIntervalDays: integerTextSchema.pipe(itemShape.harvestIntervalDays.unwrap()),
+    reentryIntervalHours: integerTextSchema.pipe(itemShape.reentryIntervalHours.unwrap()),
   })
   .check(timingWindowCheck);
 

@@ -48,6 +48,7 @@ describe('typing a treatment', () => {
 
   test.each([
     ['dose', '1.000', 'Do you mean 1 or 1000?'],
+    ['dose', '05', 'Do you mean 0.5 or 5?'],
     ['dose', '2-3', 'Enter one number, such as 2.5'],
     ['dose', '1e3', 'Enter one number, such as 2.5'],
     ['dose', '−1', 'Dose must be above 0'],
@@ -69,6 +70,10 @@ describe('typing a treatment', () => {
       ['dose', 'Enter the dose'],
       ['timingEnd', 'The end cannot be before the start'],
     ]);
+  });
+
+  test('ignores the leading zero of an interval', () => {
+    expect(parseForm({ harvestIntervalDays: '07' }).data.items[0].harvestIntervalDays).toBe(7);
   });
 
   test('distinguishes a blank interval from 0', () => {
