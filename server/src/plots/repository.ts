@@ -94,6 +94,22 @@ export async function advanceReadCursor(
   return row !== undefined;
 }
 
+/** Advances `advisorId`'s cursors on the plots of `farmerIds` to the furthest that any advisor has read. */
+export async function inheritReadCursors(
+  transaction: Database,
+  farmerIds: readonly string[],
+  advisorId: string,
+): Promise<void> {
+  await sql`
+    insert into read_cursors (plot_id, user_id, sequence)
+    select plot_id, ${advisorId}::uuid, max(sequence)
+    from plots join read_cursors on plot_id = plots.id and user_id <> farmer_id
+    where farmer_id = any(${farmerIds})
+    group by plot_id
+    on conflict (plot_id, user_id) do update
+    set sequence = greatest(read_cursors.sequence, excluded.sequence)`.execute(transaction);
+}
+
 export async function getDatabaseEpoch(database: Database): Promise<string> {
   const { epoch } = await database
     .selectNoFrom(sql<string>`get_database_epoch()`.as('epoch'))

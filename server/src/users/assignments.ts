@@ -1,6 +1,7 @@
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { NOW } from '../database/time';
+import { inheritReadCursors } from '../plots/repository';
 import { findAdminId } from './repository';
 
 /** A change of advisor, to pass to `publishReassignments` after the commit. */
@@ -16,7 +17,7 @@ export async function assignFarmers(
   technicianId: string | null,
 ): Promise<Reassignment[]> {
   if (farmerIds.length === 0) return [];
-  return transaction
+  const reassignments = await transaction
     .updateTable('assignments')
     .from('assignments as former')
     .set({ advisorKind: 'technician', technicianId, since: NOW })
@@ -25,6 +26,8 @@ export async function assignFarmers(
     .where('former.advisorId', 'is distinct from', technicianId)
     .returning(['former.farmerId', 'former.advisorId as formerAdvisorId'])
     .execute();
+  if (technicianId) await inheritReadCursors(transaction, farmerIds, technicianId);
+  return reassignments;
 }
 
 /**

@@ -59,6 +59,18 @@ test('after a reassignment, no event, page or photo reaches the former technicia
   expect((await technician.sendRequest('downloadMedia', { params: { key } })).status).toBe(404);
 });
 
+test('a new technician has only the messages unread that the former one had not read', async () => {
+  const { admin, technician, colleague, farmer } = await createCooperative(server);
+  const { id } = await farmer.createPlot();
+  const { sequence } = await farmer.sendText(id, 'Spots on the leaves');
+  await technician.callRoute('markPlotRead', { params: { id }, body: { sequence } });
+  await farmer.sendText(id, 'The spots have spread');
+  await farmer.callRoute('markPlotRead', { params: { id }, body: { sequence: sequence + 1 } });
+
+  await assignFarmer(admin, farmer, colleague);
+  expect((await colleague.callRoute('listPlots')).plots).toMatchObject([{ unreadCount: 1 }]);
+});
+
 test('only an admin assigns, and only a farmer to an advisor of the same cooperative', async () => {
   const { admin, technician, colleague, farmer } = await createCooperative(server);
   const other = await createCooperative(server);
