@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
+  '@noble/hashes',
   '@reduxjs',
   'immer',
   'react-redux',
