@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import { getPlotCard, listRowTitles, openPlotDetails } from './support/plots';
-import { postRecommendation, withdrawRecommendation } from './support/treatments';
+import { getRelativeDate, postRecommendation, withdrawRecommendation } from './support/treatments';
 
 test('the inbox groups plots by farmer, longest wait first, and tracks corrections', async ({
   server,
@@ -17,7 +18,8 @@ test('the inbox groups plots by farmer, longest wait first, and tracks correctio
   const hillPlot = await otherFarmer.createPlot({ name: 'Hill field', crop: 'Café' });
   await otherFarmer.sendText(hillPlot.id, 'Orange dust on the leaves');
   await farmer.sendText((await farmer.createPlot({ name: 'River field' })).id, 'Wilting');
-  await withdrawRecommendation(technician, (await postRecommendation(technician, plot.id)).id);
+  const recommendation = await postRecommendation(technician, plot.id);
+  await withdrawRecommendation(technician, recommendation.id);
 
   const { page } = await openPhone({ account: technician });
   const rows = page.getByRole('heading', { name: 'Farmer' }).or(getPlotCard(page, 'field'));
@@ -37,10 +39,22 @@ test('the inbox groups plots by farmer, longest wait first, and tracks correctio
 
   await page.getByLabel('Farmer, plot or crop').fill(' CAFE second');
   await expect.poll(() => listRowTitles(rows)).toEqual(['Second Farmer', 'Hill field']);
+  await page.getByLabel('Farmer, plot or crop').fill('0712 345');
+  await expect
+    .poll(() => listRowTitles(rows))
+    .toEqual(['Demo Farmer', 'River field', 'North field']);
   await getButton(page, 'Clear search').click();
 
+  await farmer.callRoute('completeTreatment', {
+    params: { id: recommendation.items[0].id },
+    body: { clientId: randomUUID(), completedAt: getRelativeDate(-1) },
+  });
+  await expect(getPlotCard(page)).toContainText('Applied, though withdrawn');
+  await otherFarmer.callRoute('updateProfile', { body: { name: 'Demo Farmer' } });
+  await expect(page.getByRole('heading', { name: 'Demo Farmer · +254 712 345678' })).toBeVisible();
+
   await openPlotDetails(page);
-  await expect(page.getByText('+254 712 345678')).toBeVisible();
+  await expect(page.getByText('+254 712 345678', { exact: true })).toBeVisible();
   await expect(getButton(page, 'Edit plot')).toBeHidden();
   await expect(getButton(page, 'Call')).toBeVisible();
 });
@@ -65,6 +79,10 @@ test('an inbox of 400 plots renders only the rows near the screen, and finds any
 
   await page.getByLabel('Farmer, plot or crop').fill('#17.3');
   await expect(cards).toHaveText([/Field #17\.3/]);
+  const colleague = await server.createAccount('expert', { name: 'Second Expert' });
+  const { plots } = await colleague.callRoute('listPlots');
+  await colleague.sendText(plots.find(({ name }) => name === 'Field #17.3').id, 'It is rust');
+  await expect(cards).toContainText('Second Expert: It is rust');
   await page.getByLabel('Farmer, plot or crop').fill('#41');
   await expect(page.getByRole('heading', { name: 'Nothing found' })).toBeVisible();
 });

@@ -6,8 +6,10 @@ import { PlotCard } from '@/components/plots/PlotCard';
 import { PlotStatusBadge } from '@/components/plots/PlotStatusBadge';
 import { Badge } from '@/components/ui/Badge';
 import { useCurrentMinute } from '@/hooks/useClock';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectDraft } from '@/store/drafts';
 import type { PlotSummary } from '@/store/plots';
-import { hasUnseenCorrection } from './inbox-rows';
+import { hasUnseenCorrection, hasWithdrawnApplication } from './inbox-rows';
 
 const WAIT_UNITS = ['days', 'hours'] as const;
 
@@ -25,7 +27,10 @@ interface InboxPlotCardProps {
 }
 
 export const InboxPlotCard = memo(function InboxPlotCard({ plot, today }: InboxPlotCardProps) {
-  const { t } = useTranslation('inbox');
+  const { t } = useTranslation(['inbox', 'treatments']);
+  const hasDraft = useAppSelector(
+    (state) => Object.keys(selectDraft(state, plot.id).recommendationForms).length > 0,
+  );
   return (
     <PlotCard
       plot={plot}
@@ -39,6 +44,10 @@ export const InboxPlotCard = memo(function InboxPlotCard({ plot, today }: InboxP
             <PlotStatusBadge plot={plot} />
           )}
           {hasUnseenCorrection(plot) && <Badge tone="error" label={t('correctionNotSeen')} />}
+          {hasWithdrawnApplication(plot) && (
+            <Badge tone="error" label={t('treatments:status.completedWithdrawn')} />
+          )}
+          {hasDraft && !!plot.farmer && <Badge tone="brand" label={t('draft')} />}
         </>
       }
     />

@@ -4,8 +4,9 @@ import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ScreenProps } from '@/app/routes';
+import { getContactText } from '@/components/auth/contact-text';
 import { PendingInviteBanner } from '@/components/invites/PendingInviteBanner';
-import { getFarmerName } from '@/components/plots/plot-text';
+import { getFarmerName, joinDetails } from '@/components/plots/plot-text';
 import { PlotListPlaceholder } from '@/components/plots/PlotListPlaceholder';
 import { usePlotRefresh } from '@/components/plots/usePlotRefresh';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -20,7 +21,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectPlots } from '@/store/plots';
 import { selectUser } from '@/store/session';
-import { buildInboxRows, type InboxRow } from './inbox-rows';
+import { buildInboxRows, findNamesakeIds, type InboxRow } from './inbox-rows';
 import { InboxPlotCard } from './InboxPlotCard';
 
 function getMembership(user: User | null) {
@@ -41,10 +42,13 @@ function InboxList() {
     () => buildInboxRows(plots, deferredQuery, language),
     [plots, deferredQuery, language],
   );
+  const namesakeIds = useMemo(() => findNamesakeIds(plots), [plots]);
 
   const renderRow = ({ item: { type, plot } }: { item: InboxRow }) => {
     if (type === 'plot') return <InboxPlotCard plot={plot} today={today} />;
-    const title = plot.syncStatus === 'removed' ? t('removedPlots') : getFarmerName(plot);
+    const contact = plot.farmer && namesakeIds.has(plot.farmerId) && getContactText(plot.farmer);
+    const title =
+      plot.syncStatus === 'removed' ? t('removedPlots') : joinDetails(getFarmerName(plot), contact);
     return <SectionTitle title={title} className="mx-4 mb-2 mt-1" />;
   };
   return (

@@ -1,5 +1,6 @@
 import { crops, normalizeSearchText, type Language } from '@plotside/contract';
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { matchesPhone } from '@/components/auth/contact-text';
 import type { PlotSummary } from '@/store/plots';
 
 /** A `farmer` row is the heading above the rows of that farmer's plots. */
@@ -13,11 +14,34 @@ export function hasUnseenCorrection(plot: PlotSummary): boolean {
   return plot.farmer !== null && plot.correctionSequence > plot.counterpartReadSequence;
 }
 
+/** Whether the latest message reports the application of a withdrawn treatment. */
+export function hasWithdrawnApplication({ lastMessage }: PlotSummary): boolean {
+  return lastMessage?.event?.type === 'treatmentCompleted' && lastMessage.event.isWithdrawn;
+}
+
+/** Returns the ids of the farmers whose name another farmer also has. */
+export function findNamesakeIds(plots: readonly PlotSummary[]): Set<string> {
+  const firstIdByName = new Map<string, string>();
+  const namesakeIds = new Set<string>();
+  for (const { farmer, farmerId } of plots) {
+    if (!farmer) continue;
+    const name = farmer.name.toLowerCase();
+    const firstId = firstIdByName.get(name) ?? farmerId;
+    firstIdByName.set(name, firstId);
+    if (firstId !== farmerId) namesakeIds.add(firstId).add(farmerId);
+  }
+  return namesakeIds;
+}
+
 function getPriority(plot: PlotSummary): number {
   if (plot.awaitingReplySince) return 0;
-  if (plot.hasFailed || plot.unreadCount > 0 || hasUnseenCorrection(plot)) return 1;
-  if (plot.archived) return 4;
-  return plot.status === 'open' ? 2 : 3;
+  const isUnread = plot.unreadCount > 0;
+  if (plot.hasFailed || hasUnseenCorrection(plot) || (isUnread && hasWithdrawnApplication(plot)))
+    return 1;
+  if (!plot.farmer) return 6;
+  if (isUnread) return 2;
+  if (plot.archived) return 5;
+  return plot.status === 'open' ? 3 : 4;
 }
 
 /** Ascends with the start of the wait, or descends with the last activity. */
@@ -33,8 +57,9 @@ const getSearchText = weakMapMemoize(
 );
 
 /**
- * Groups the plots that match every word of `query` by farmer. Unanswered reports come first, the
- * longest wait on top, and a farmer ranks as their most urgent plot does.
+ * Groups by farmer the plots that match every word of `query`, or whose farmer has that number.
+ * Unanswered reports come first, the longest wait on top, and a farmer ranks as their most urgent
+ * plot does.
  */
 export function buildInboxRows(
   plots: PlotSummary[],
@@ -43,7 +68,11 @@ export function buildInboxRows(
 ): InboxRow[] {
   const words = normalizeSearchText(query).split(' ').filter(Boolean);
   const sortedPlots = plots
-    .filter((plot) => words.every((word) => getSearchText(plot, language).includes(word)))
+    .filter(
+      (plot) =>
+        words.every((word) => getSearchText(plot, language).includes(word)) ||
+        matchesPhone(plot.farmer?.phone, query),
+    )
     .sort(
       (first, second) =>
         getPriority(first) - getPriority(second) || getSortTime(first) - getSortTime(second),

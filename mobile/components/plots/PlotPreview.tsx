@@ -18,11 +18,11 @@ function selectDraftKind(state: RootState, plotId: string) {
 
 /** A plot's latest activity in one line. A failed message or a draft takes its place. */
 export function PlotPreview({
-  plot: { id, lastMessage, hasFailed, hasUnsent, unreadCount },
+  plot: { id, farmerId, lastMessage, hasFailed, hasUnsent, unreadCount },
 }: {
   plot: PlotSummary;
 }) {
-  const { t } = useTranslation('plots');
+  const { t } = useTranslation(['plots', 'common']);
   const userId = useAppSelector((state) => selectUser(state)?.id);
   const draftKind = useAppSelector((state) => selectDraftKind(state, id));
   if (hasFailed) {
@@ -48,8 +48,14 @@ export function PlotPreview({
   const { icon, text } = lastMessage
     ? getMessagePreview(lastMessage)
     : { icon: null, text: t('card.noMessages') };
-  const isOwnReply =
-    lastMessage?.senderId === userId && lastMessage?.senderKind !== 'farmer' && !lastMessage?.event;
+  const advisorReply = lastMessage?.senderKind !== 'farmer' && !lastMessage?.event && lastMessage;
+  const line =
+    advisorReply && userId !== farmerId
+      ? t(advisorReply.senderId === userId ? 'card.ownMessage' : 'card.colleagueMessage', {
+          name: advisorReply.senderName ?? t('common:deletedUser'),
+          text,
+        })
+      : text;
   return (
     <>
       {hasUnsent && (
@@ -57,7 +63,7 @@ export function PlotPreview({
       )}
       {icon && <Icon name={icon} size={16} color="secondary" />}
       <Text size="label" color="secondary" numberOfLines={1} className="flex-1">
-        {isOwnReply ? t('card.ownMessage', { text }) : text}
+        {line}
       </Text>
     </>
   );
