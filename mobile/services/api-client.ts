@@ -2,6 +2,7 @@ import {
   ApiError,
   apiRoutes,
   errorResponseSchema,
+  formatRoutePath,
   type RouteDefinition,
   type RouteName,
   type RouteRequest,
@@ -40,12 +41,6 @@ interface RequestOptions {
   etag?: string | null;
   timeoutMs?: number;
   upload?: UploadOptions;
-}
-
-function formatPath(name: RouteName, params: Record<string, string> = {}): string {
-  return apiRoutes[name].path.replace(/:(\w+)/g, (_, key: string) =>
-    encodeURIComponent(params[key] ?? ''),
-  );
 }
 
 /** A response that breaks the contract comes from a proxy or a captive portal, so it is retried. */
@@ -109,7 +104,9 @@ export class ApiClient {
   ): Promise<number> {
     const { baseUrl, timeoutMs } = this.options;
     const url =
-      baseUrl + formatPath('downloadMedia', { key }) + (isThumbnail ? '?variant=thumbnail' : '');
+      baseUrl +
+      formatRoutePath('downloadMedia', { key }) +
+      (isThumbnail ? '?variant=thumbnail' : '');
     return runWithStallTimeout(timeoutMs, [this.options.cancellation], (signal, restartTimer) =>
       saveFile(url, { headers: this.headers, signal, onProgress: () => restartTimer() }).catch(
         (error: unknown) => {
@@ -128,7 +125,7 @@ export class ApiClient {
       axios
         .request<unknown>({
           method: apiRoutes[name].method,
-          url: this.options.baseUrl + formatPath(name, params),
+          url: this.options.baseUrl + formatRoutePath(name, params),
           params: query,
           data: body,
           headers: {

@@ -29,3 +29,10 @@ export type RouteResponse<Name extends RouteName> = ApiRoutes[Name] extends {
 }
   ? z.output<Schema>
   : void;
+
+/** Returns the route's path with each `:name` replaced by the percent-encoded value in `params`. */
+export function formatRoutePath(name: RouteName, params: Record<string, string> = {}): string {
+  return apiRoutes[name].path.replace(/:(\w+)/g, (_, key: string) =>
+    encodeURIComponent(params[key] ?? ''),
+  );
+}

@@ -3,6 +3,7 @@ import {
   ApiError,
   apiRoutes,
   errorResponseSchema,
+  formatRoutePath,
   mediaReferenceSchema,
   type ClientToServerEvents,
   type Message,
@@ -51,16 +52,12 @@ export class ApiClient {
     name: RouteName,
     { params, query, body, headers }: RawRequest = {},
   ): Promise<Response> {
-    const { method, path } = apiRoutes[name];
-    const url = new URL(
-      path.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(params?.[key] ?? '')),
-      this.baseUrl,
-    );
+    const url = new URL(formatRoutePath(name, params), this.baseUrl);
     for (const [key, value] of Object.entries(query ?? {}))
       url.searchParams.set(key, String(value));
     const isJson = body !== undefined && !(body instanceof FormData);
     return fetch(url, {
-      method,
+      method: apiRoutes[name].method,
       body: body instanceof FormData ? body : JSON.stringify(body),
       headers: {
         ...(this.token && { authorization: `Bearer ${this.token}` }),
@@ -75,9 +72,7 @@ export class ApiClient {
     name: Name,
     request?: RouteRequest<Name>,
   ): Promise<RouteResponse<Name>> {
-    return (await readResponse(
-      await this.sendRequest(name, request as RawRequest),
-    )) as RouteResponse<Name>;
+    return (await readResponse(await this.sendRequest(name, request))) as RouteResponse<Name>;
   }
 
   /** Returns the media key. */
