@@ -28,6 +28,16 @@ async function scrollUntilVisible(page, locator, stepPx) {
   }).toPass({ intervals: [0], timeout: 90_000 });
 }
 
+/**
+ * Outlasts two chained 100 ms timers: react-native-web's final scroll event, and FlashList's end of
+ * momentum. Until then, FlashList's offset correction in a browser starts from a stale offset.
+ */
+async function waitForScrollEnd(page) {
+  await page.evaluate(
+    () => new Promise((resolve) => setTimeout(() => setTimeout(resolve, 200), 200)),
+  );
+}
+
 /** Delays every request for older messages. Resolves to the function that releases them. */
 async function holdOlderPages(page) {
   let release;
@@ -75,6 +85,7 @@ test('older pages load above the reader without moving a message, up to the firs
   await scrollFeed(page, -400);
   await expect(getNote(page, 21)).toBeInViewport(WHOLE_ROW);
   await expect(page.getByRole('progressbar')).toBeVisible();
+  await waitForScrollEnd(page);
   const expectedTop = await getTop(getNote(page, 22));
   releaseOlderPages();
   await expect(getNote(page, 20)).toBeAttached();
