@@ -11,8 +11,6 @@ export function getRelativeDate(dayOffset: number): string {
   return new Date(Date.now() + dayOffset * DAY_MS).toISOString().slice(0, 10);
 }
 
-export { getButton, getField, getScreenText } from './locators';
-
 export function getCard(page: Page, text: string): Locator {
   return page.getByRole('article').filter({ hasText: text });
 }

@@ -65,7 +65,7 @@ beforeEach(async () => {
   await runInSession(async (context) => {
     await context.database.write((sql) => storePlots(context, sql, [plot]));
     await saveMessages(context, PLOT_ID, {
-      source: 'newestPage',
+      source: 'sincePage',
       messages,
       revision: 3,
       hasMore: false,
