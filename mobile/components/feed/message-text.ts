@@ -1,6 +1,7 @@
 import type { Message } from '@plotside/contract';
 import { t } from 'i18next';
 import { joinDetails } from '@/components/plots/plot-text';
+import { listItemInstructions } from '@/components/recommendations/item-instructions';
 import { formatTreatmentSummary } from '@/components/treatments/treatment-text';
 import { formatCalendarDate, formatTime, toLocalDate } from '@/i18n/dates';
 
@@ -35,7 +36,11 @@ export function getCopyableText(
   if (!recommendation) return text;
   if (recommendation.withdrawnAt) return null;
   const itemLines = recommendation.items.map((item) =>
-    joinDetails(item.product, formatTreatmentSummary(item, today), item.notes),
+    joinDetails(
+      item.product,
+      formatTreatmentSummary(item, today),
+      ...listItemInstructions(item).map((instruction) => instruction.text),
+    ),
   );
   return [recommendation.diagnosis, ...itemLines].join('\n');
 }

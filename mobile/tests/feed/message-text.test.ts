@@ -44,6 +44,7 @@ test('a copied recommendation has its doses, unless it is withdrawn', () => {
     product: 'Copper fungicide',
     dose: 2,
     unit: 'L/ha',
+    harvestIntervalDays: 14,
     timingStart: '2026-06-10',
     timingEnd: '2026-06-15',
   };
@@ -52,7 +53,9 @@ test('a copied recommendation has its doses, unless it is withdrawn', () => {
       createMessage(1, { recommendation: { diagnosis: 'Blight', items: [item], withdrawnAt } }),
       '2026-06-01',
     );
-  expect(copyRecommendation(null)).toBe('Blight\nCopper fungicide · 2\u00A0L/ha · 10–15 June');
+  expect(copyRecommendation(null)).toBe(
+    'Blight\nCopper fungicide · 2\u00A0L/ha · 10–15 June · Wait 14 days before harvest',
+  );
   expect(copyRecommendation('2026-06-11T00:00:00Z')).toBeNull();
 });
 
