@@ -197,6 +197,7 @@ export const invite = {
   cooperativeId: technician.cooperativeId,
   technicianId: technician.id,
   contact: 'invited@example.com',
+  language: 'en',
   status: 'pending',
   expiresAt: CREATED_AT,
 };
