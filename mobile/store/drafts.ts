@@ -5,7 +5,7 @@ import { createSessionThunk } from './thunk';
 
 export type { ReplyTarget } from '@/database/drafts';
 
-interface RecommendationForm {
+export interface RecommendationForm {
   plotId: string;
   /** A correction's form is kept apart from the new recommendation's. */
   replacedRecommendationId?: string | null;

@@ -9,13 +9,13 @@ import {
 import type { Transaction } from '@/database/connection';
 import { listRecommendationMessages } from '@/database/messages';
 import type { RecommendationInput } from '@/database/outbox';
-import { clearDraftFields } from '@/sync/cache/drafts';
+import { storeDraftChanges } from '@/sync/cache/drafts';
 import { storeSettings } from '@/sync/cache/settings';
 import type { SessionContext } from '@/sync/context';
 import { writeWithStorageRecovery } from '@/sync/cache/storage-recovery';
 import { createEntry, discardEntries, storeEntries } from '@/sync/outbox/entries';
-import { replaceRecommendationForm } from './drafts';
-import { selectUnsentCompletion } from './recommendations';
+import { replaceRecommendationForm, type RecommendationForm } from './drafts';
+import { selectIsUndelivered, selectUnsentCompletion } from './recommendations';
 import { createSessionThunk } from './thunk';
 import { overlayEntries } from './views/recommendation-overlay';
 
@@ -58,7 +58,7 @@ export const postRecommendation = createSessionThunk(
 
       const state = context.getState();
       const replacedRecommendationId = formKey ?? input.replacedRecommendationId;
-      await clearDraftFields(
+      await storeDraftChanges(
         context,
         sql,
         plotId,
@@ -68,6 +68,23 @@ export const postRecommendation = createSessionThunk(
         ...new Set([...input.items.map(({ product }) => product), ...state.settings.products]),
       ];
       await storeSettings(context, sql, { products });
+    }),
+);
+
+/**
+ * Replaces an unsent recommendation with its form draft, in one transaction. Resolves to `false`,
+ * and changes nothing, if a delivery has started: the farmer could get both versions as valid plans.
+ */
+export const moveRecommendationToDraft = createSessionThunk(
+  'recommendations/moveToDraft',
+  ({ messageId, ...draft }: RecommendationForm & { messageId: string }, context) =>
+    context.database.write(async (sql) => {
+      const state = context.getState();
+      if (!selectIsUndelivered(state, draft.plotId, messageId)) return false;
+      const changes = replaceRecommendationForm(state, draft);
+      await storeDraftChanges(context, sql, draft.plotId, changes);
+      await discardEntries(context, sql, [messageId]);
+      return true;
     }),
 );
 

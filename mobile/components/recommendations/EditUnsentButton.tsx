@@ -8,19 +8,17 @@ import { useToast } from '@/components/ui/Toast';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { getLanguage } from '@/i18n';
-import { saveRecommendationForm, selectRecommendationForm } from '@/store/drafts';
-import { deleteUnsentMessage } from '@/store/outbox';
+import { selectRecommendationForm } from '@/store/drafts';
+import { moveRecommendationToDraft } from '@/store/recommendation-actions';
 import { selectRecommendationEntry } from '@/store/recommendations';
 import { createFormValues } from './recommendation-form';
 
-/**
- * Moves a recommendation from the outbox back into the form. It requires `selectIsUndelivered`;
- * otherwise the farmer could get both versions as valid plans.
- */
+/** Moves a recommendation from the outbox back into the form. */
 export function EditUnsentButton({ recommendation }: { recommendation: Recommendation }) {
   const { t } = useTranslation('recommendations');
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const showToast = useToast();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { plotId, messageId, replacedRecommendationId: originalId } = recommendation;
   const hasDraft = useAppSelector((state) => !!selectRecommendationForm(state, plotId, originalId));
@@ -32,10 +30,12 @@ export function EditUnsentButton({ recommendation }: { recommendation: Recommend
     setIsDialogOpen(false);
     const params = { plotId, replacedRecommendationId: originalId ?? undefined };
     const form = { ...createFormValues(recommendation, getLanguage()), withdrawalReason };
-    await dispatch(saveRecommendationForm({ ...params, form })).unwrap();
-    await dispatch(deleteUnsentMessage(messageId)).unwrap();
-    navigation.navigate('WriteRecommendation', params);
-  }, useToast());
+    const isMoved = await dispatch(
+      moveRecommendationToDraft({ ...params, messageId, form }),
+    ).unwrap();
+    if (isMoved) navigation.navigate('WriteRecommendation', params);
+    else showToast(t('card.alreadySending'));
+  }, showToast);
 
   return (
     <>

@@ -15,24 +15,20 @@ export async function saveDraft(context: ClientContext, plotId: string, changes:
   });
 }
 
-/** Resets the fields that were sent, in the transaction that queues them. */
-export async function clearDraftFields(
+/** Changes a draft inside a transaction, such as the one that queues its content. */
+export async function storeDraftChanges(
   context: ClientContext,
   sql: Transaction,
   plotId: string,
-  resetValues: DraftChanges,
+  changes: DraftChanges,
 ): Promise<void> {
-  const storedDraft = context.getState().drafts[plotId];
-  // Every other reset value is the default, which needs no row.
-  if (!storedDraft && !resetValues.isRetakeDeclined) return;
-  const draft = storedDraft ?? { ...EMPTY_DRAFT, id: plotId };
-  await draftsTable.upsertRows(sql, [{ ...draft, ...resetValues }]);
+  const draft = context.getState().drafts[plotId] ?? { ...EMPTY_DRAFT, id: plotId };
+  await draftsTable.upsertRows(sql, [{ ...draft, ...changes }]);
   sql.afterCommit(() => {
     const latestDraft = context.getState().drafts[plotId] ?? draft;
-    if (latestDraft === draft)
-      return context.dispatch(draftChanged({ id: plotId, ...resetValues }));
+    if (latestDraft === draft) return context.dispatch(draftChanged({ id: plotId, ...changes }));
     // Text that was typed during the commit belongs to the next message.
     const typedText = latestDraft.text !== draft.text && { text: latestDraft.text };
-    saveDraft(context, plotId, { ...resetValues, ...typedText }).catch(context.reportError);
+    saveDraft(context, plotId, { ...changes, ...typedText }).catch(context.reportError);
   });
 }

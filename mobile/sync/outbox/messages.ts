@@ -2,7 +2,7 @@ import { createOptionalTextSchema, createRequiredTextSchema, limits } from '@plo
 import type { Attachment } from '@/database/attachments';
 import type { Transaction } from '@/database/connection';
 import { EMPTY_DRAFT, type ReplyTarget } from '@/database/drafts';
-import { clearDraftFields } from '../cache/drafts';
+import { storeDraftChanges } from '../cache/drafts';
 import type { SessionContext } from '../context';
 import { storeAttachments, toUnsentMedia } from '../media/attachments';
 import { createEntry, storeEntries } from './entries';
@@ -54,7 +54,7 @@ export async function enqueueMessage(
     attachments.map((attachment) => ({ ...attachment, entryId: entry.id })),
   );
   await storeEntries(context, sql, [entry]);
-  await clearDraftFields(context, sql, plotId, {
+  await storeDraftChanges(context, sql, plotId, {
     replyToMessageId: null,
     replyToTreatmentId: null,
     ...(kind === 'text' &&

@@ -5,6 +5,7 @@ import { createPlot, selectPlot } from '@/store/plots';
 import { selectProducts } from '@/store/preferences';
 import {
   completeTreatment,
+  moveRecommendationToDraft,
   postRecommendation,
   withdrawRecommendation,
 } from '@/store/recommendation-actions';
@@ -15,6 +16,7 @@ import {
 } from '@/store/recommendations';
 import {
   COPPER_PLAN,
+  holdTraffic,
   listServerMessages,
   listTexts,
   postPlan,
@@ -177,4 +179,31 @@ test('a correction made offline strikes the original, warns that it was applied,
   await advisorPhone.catchUp();
   await phone.catchUp();
   expect(selectRecommendationMessages(phone.state, plotId)).toMatchObject(expectedCards);
+});
+
+test('an unsent recommendation returns to the form only until its delivery starts', async () => {
+  const { technician, plotId } = await startConversation();
+  const phone = await startPhone(technician);
+  async function queueAndEdit(diagnosis) {
+    await phone.runThunk(postRecommendation({ plotId, ...COPPER_PLAN, diagnosis }));
+    const [{ id: messageId }] = phone.state.outbox[plotId];
+    return phone.runThunk(moveRecommendationToDraft({ plotId, messageId, form: { diagnosis } }));
+  }
+
+  const releaseTraffic = holdTraffic(phone.link, ({ request }) =>
+    request.includes('/recommendations'),
+  );
+  expect(await queueAndEdit('In flight')).toBe(false);
+  expect(selectRecommendationForm(phone.state, plotId)).toBeUndefined();
+  releaseTraffic();
+  await phone.catchUp();
+
+  phone.setOnline(false);
+  expect(await queueAndEdit('Offline')).toBe(true);
+  phone.setOnline(true);
+  await phone.catchUp();
+  expect(selectRecommendationForm(phone.state, plotId)).toEqual({ diagnosis: 'Offline' });
+  expect(await listServerMessages(technician, plotId)).toMatchObject([
+    { recommendation: { diagnosis: 'In flight' } },
+  ]);
 });
