@@ -46,11 +46,8 @@ export const requestOtp = createClientThunk(
 /** Signs in, and resolves to the user. */
 export const verifyOtp = createClientThunk(
   'session/verifyOtp',
-  async (body: RouteRequest<'verifyOtp'>['body'], { api }, sessions) => {
-    const session = await api.callRoute('verifyOtp', { body });
-    await sessions.signIn(session);
-    return session.user;
-  },
+  ({ contact, code }: { contact: string; code: string }, _context, sessions) =>
+    sessions.verifyOtp(contact, code),
 );
 
 /** Accepts an invite while signed in. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { contactSchema, inviteCodeSchema } from './invites';
-import { languageSchema } from './primitives';
+import { clientIdSchema, languageSchema } from './primitives';
 import { userSchema } from './users';
 
 export const authOptionsSchema = z.object({
@@ -17,6 +17,8 @@ export const requestOtpRequestSchema = z.object({
 });
 
 export const verifyOtpRequestSchema = z.object({
+  /** A random value with which this client alone can repeat the request after a lost response. */
+  clientId: clientIdSchema.optional(),
   contact: contactSchema,
   code: z
     .string()

@@ -1,4 +1,4 @@
-import type { Session } from '@plotside/contract';
+import type { Session, User } from '@plotside/contract';
 import { Mutex } from 'async-mutex';
 import { LocalError } from '@/services/api-errors';
 import { cacheLoaded } from '@/store/slices/cache-actions';
@@ -14,6 +14,8 @@ export class SessionManager {
   private readonly mutex = new Mutex();
   private readonly tokens: TokenStore;
   private engine: SyncEngine | null = null;
+  /** Kept until a sign-in succeeds, so that a code whose response was lost works again. */
+  private verificationClientId: string | undefined;
 
   constructor(private readonly context: ClientContext) {
     this.tokens = new TokenStore(context);
@@ -41,6 +43,16 @@ export class SessionManager {
     const token = await this.tokens.readToken();
     if (token) this.startEngine({ token, user });
     else await resetAccountData(context, { outboxOwnerId: user.id });
+  }
+
+  async verifyOtp(contact: string, code: string): Promise<User> {
+    const clientId = (this.verificationClientId ??= this.context.generateId());
+    const session = await this.context.api.callRoute('verifyOtp', {
+      body: { clientId, contact, code },
+    });
+    await this.signIn(session);
+    this.verificationClientId = undefined;
+    return session.user;
   }
 
   signIn({ token, user }: Session): Promise<void> {

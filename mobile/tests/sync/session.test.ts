@@ -204,3 +204,21 @@ test('deleting the account needs a connection, and then clears the device', asyn
   expect([selectUser(phone.state), selectWasTokenRefused(phone.state)]).toEqual([null, false]);
   expect(await isRevoked(farmer)).toBe(true);
 });
+
+test('a code whose response was lost works again, on that phone alone and until it signs in', async () => {
+  const { contact } = await server.createAccount('farmer');
+  const phone = await startPhone(undefined, { options: { requestTimeoutMs: 4000 } });
+  await phone.runThunk(requestOtp({ contact }));
+  const body = { contact, code: server.otpSender.getLatestCode(contact) };
+  phone.link.setFilter(({ direction }) => direction === 'toServer');
+  await expect(phone.runThunk(verifyOtp(body))).rejects.toEqual({ code: 'timeout' });
+  phone.link.setFilter(() => true);
+
+  for (const clientId of [undefined, 'another-client']) {
+    const attempt = server.anonymousClient.callRoute('verifyOtp', { body: { ...body, clientId } });
+    await expect(attempt).rejects.toMatchObject({ code: 'invalidOtp' });
+  }
+  expect(await phone.runThunk(verifyOtp(body))).toMatchObject({ email: contact });
+  await phone.runThunk(signOut());
+  await expect(phone.runThunk(verifyOtp(body))).rejects.toEqual({ code: 'invalidOtp' });
+});

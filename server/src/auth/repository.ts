@@ -36,23 +36,34 @@ export async function deleteCodes(database: Database, contact: string): Promise<
   await database.deleteFrom('oneTimeCodes').where('contact', '=', contact).execute();
 }
 
-/** A match deletes every code of `contact`; a mismatch counts an attempt. Needs `lockContact`. */
+/**
+ * A match voids every code of `contact`, except for a repeat with the same `clientId`. A mismatch
+ * counts an attempt. Needs `lockContact`.
+ */
 export async function consumeCode(
   transaction: Database,
   contact: string,
   codeHash: Buffer,
+  clientId: string | undefined,
 ): Promise<OneTimeCode | undefined> {
-  const code = await selectUsableCodes(transaction, contact)
+  const matches = await selectUsableCodes(transaction, contact)
     .selectAll()
     .where('codeHash', '=', codeHash)
-    .executeTakeFirst();
-  if (code) {
-    await deleteCodes(transaction, contact);
-  } else {
+    .execute();
+  const code = matches.find(({ consumerClientId }) => [null, clientId].includes(consumerClientId));
+  if (!code) {
     await transaction
       .updateTable('oneTimeCodes')
       .set({ attemptCount: sql`attempt_count + 1` })
       .where('contact', '=', contact)
+      .execute();
+    return undefined;
+  }
+  await deleteCodes(transaction, contact);
+  if (clientId) {
+    await transaction
+      .insertInto('oneTimeCodes')
+      .values({ ...code, inviteCode: null, consumerClientId: clientId })
       .execute();
   }
   return code;

@@ -69,7 +69,7 @@ export async function verifyOtp(
   const codeHash = await hashCode(request.code, address);
   const result = await context.database.transaction().execute(async (transaction) => {
     await lockContact(transaction, address);
-    const code = await consumeCode(transaction, address, codeHash);
+    const code = await consumeCode(transaction, address, codeHash, request.clientId);
     // Throwing here would roll back the counted attempt.
     if (!code) return null;
     const { id } =

@@ -77,6 +77,7 @@ create table one_time_codes (
   invite_code text,
   language text not null,
   attempt_count integer not null,
+  consumer_client_id text,
   expires_at timestamptz not null
 );
 create index on one_time_codes (contact);

@@ -65,6 +65,8 @@ export interface AccountTables {
     language: Language;
     /** Wrong guesses; equal on every unexpired code of a contact. */
     attemptCount: number;
+    /** The `clientId` of the request that used the code, which only that request may repeat. */
+    consumerClientId: string | null;
     expiresAt: Date;
   };
   notificationCursors: {
