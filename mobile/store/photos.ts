@@ -84,13 +84,17 @@ export const addDraftPhoto = createSessionThunk(
   },
 );
 
+/** The rest of `cropCheckTimeoutMs` is left for queuing the message and showing the feed. */
+const CROP_CHECK_WAIT_FRACTION = 0.85;
+
 /** Resolves to the draft photos once all are checked: within 5 s, and at once offline. */
 export const waitForCropChecks = createSessionThunk(
   'photos/waitForCropChecks',
   async (plotId: string, context) => {
     const isCheckingFinished = (state: RootState) =>
       selectIsOffline(state) || !selectPhotoAttachments(state, plotId).some(isAwaitingCropCheck);
-    await waitForState(context, isCheckingFinished, context.options.cropCheckTimeoutMs);
+    const timeoutMs = context.options.cropCheckTimeoutMs * CROP_CHECK_WAIT_FRACTION;
+    await waitForState(context, isCheckingFinished, timeoutMs);
     return selectDraftPhotos(context.getState(), plotId);
   },
 );
