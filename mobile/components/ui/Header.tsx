@@ -41,7 +41,7 @@ export function Header({ title, subtitle, action, onBack, onTitlePress }: Detail
         {title}
       </HeaderText>
       {!!subtitle && (
-        <HeaderText size="label" color="secondary" numberOfLines={1} className="text-center">
+        <HeaderText size="label" color="secondary" numberOfLines={2} className="text-center">
           {subtitle}
         </HeaderText>
       )}
