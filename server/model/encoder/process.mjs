@@ -3,11 +3,11 @@
 /* global process */
 import { createEncoderSession } from './session.mjs';
 
-const [modelDirectory, threadCount] = process.argv.slice(2);
+const [modelDirectory = '', threadCount] = process.argv.slice(2);
 const session = await createEncoderSession(modelDirectory, Number(threadCount));
 
-process.on('message', async (pixels) => {
+process.on('message', async (/** @type {Uint8Array} */ pixels) => {
   const embedding = await session.embedPixels(pixels);
-  if (process.connected) process.send(embedding);
+  if (process.connected) process.send?.(embedding);
 });
-process.send('ready');
+process.send?.('ready');

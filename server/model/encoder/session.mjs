@@ -1,7 +1,14 @@
+import assert from 'node:assert';
 import { readFile } from 'node:fs/promises';
 import process from 'node:process';
 import { URL } from 'node:url';
 
+/**
+ * Loads the encoder in the calling thread, whose event loop it blocks during inference.
+ * @param {string} modelDirectory
+ * @param {number} threadCount
+ * @returns {Promise<import('../../src/vision/encoder').Encoder>}
+ */
 export async function createEncoderSession(modelDirectory, threadCount) {
   // The native library reads this variable when it loads.
   process.env.ORT_DISABLE_TELEMETRY = '1';
@@ -17,10 +24,14 @@ export async function createEncoderSession(modelDirectory, threadCount) {
       },
     },
   });
-  const [{ shape }] = session.inputMetadata;
+  const [input] = session.inputMetadata;
+  assert(input?.isTensor, 'Expected graph.onnx to have a tensor input');
   return {
     async embedPixels(pixels) {
-      const { embedding } = await session.run({ pixels: new Tensor('uint8', pixels, shape) });
+      const { embedding } = await session.run({
+        pixels: new Tensor('uint8', pixels, input.shape.map(Number)),
+      });
+      assert(embedding?.data instanceof Float32Array, 'Expected the float32 output "embedding"');
       return embedding.data;
     },
     close: () => session.release(),
