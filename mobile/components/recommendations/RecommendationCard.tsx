@@ -10,7 +10,7 @@ import { formatMeasurement } from '@/components/treatments/treatment-text';
 import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { shadows } from '@/components/ui/theme';
+import { FIXED_TEXT_MAXIMUM_SCALE, shadows } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppSelector } from '@/hooks/useStore';
 import type { FeedMessage } from '@/store/feed';
@@ -41,7 +41,13 @@ function CardHeader({ recommendation }: { recommendation: Recommendation }) {
   return (
     <Surface className="flex-row items-center gap-2 bg-primary px-3.5 py-2">
       <Icon name={withdrawnAt ? 'cancel' : 'clipboard-text-outline'} size={18} color="white" />
-      <Text size="label" weight="semibold" color="white" className="flex-1">
+      <Text
+        size="label"
+        weight="semibold"
+        color="white"
+        maxFontSizeMultiplier={FIXED_TEXT_MAXIMUM_SCALE}
+        className="flex-1"
+      >
         {title}
       </Text>
     </Surface>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { FIXED_TEXT_MAXIMUM_SCALE } from '@/components/ui/theme';
 import { useToast } from '@/components/ui/Toast';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -52,7 +53,7 @@ export function VoiceDraftBar({ plotId, draft }: { plotId: string; draft: VoiceD
         <Text
           size="caption"
           color="secondary"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={FIXED_TEXT_MAXIMUM_SCALE}
           className="min-w-7 text-right"
         >
           {formatDuration(positionSec || durationSec)}

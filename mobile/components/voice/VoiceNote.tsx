@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { FIXED_TEXT_MAXIMUM_SCALE } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useObservableState } from '@/hooks/useObservableState';
@@ -59,7 +60,12 @@ function RateButton({ isOwn }: { isOwn: boolean }) {
       <View
         className={`min-w-9 items-center rounded-full px-1.5 py-1 ${isOwn ? 'bg-white' : 'bg-neutral-surface'}`}
       >
-        <Text size="caption" weight="semibold" color="secondary" maxFontSizeMultiplier={1.3}>
+        <Text
+          size="caption"
+          weight="semibold"
+          color="secondary"
+          maxFontSizeMultiplier={FIXED_TEXT_MAXIMUM_SCALE}
+        >
           {rateText}
         </Text>
       </View>
