@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
@@ -6,6 +7,8 @@ export default defineConfig({
   test: {
     // `*.test.tsx` files render components and run under jest-expo instead.
     include: ['{contract,server,mobile,dev}/tests/**/*.test.ts'],
+    // Each worker's servers share PostgreSQL's default limit of 100 connections.
+    maxWorkers: Math.min(3, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

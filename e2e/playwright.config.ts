@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from '@plotside/dev/testing/browser';
 
 export default defineConfig({
   globalSetup: './support/global-setup.ts',
   fullyParallel: true,
+  // Each worker's server shares PostgreSQL's default limit of 100 connections.
+  workers: Math.min(4, Math.ceil(availableParallelism() / 2)),
   forbidOnly: true,
   // A test that passes on a retry is reported as flaky.
   retries: process.env.CI ? 2 : 0,
