@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { colors } from './theme';
+import { colors, FIXED_TEXT_MAXIMUM_SCALE } from './theme';
 
 interface SearchFieldProps {
   placeholder: string;
@@ -19,9 +19,10 @@ export function SearchField(props: SearchFieldProps) {
         {...props}
         aria-label={props.placeholder}
         inputMode="search"
+        maxFontSizeMultiplier={FIXED_TEXT_MAXIMUM_SCALE}
         autoCorrect={false}
         placeholderTextColor={colors.secondary}
-        className="min-h-control min-w-0 flex-1 font-inter text-input text-primary outline-none"
+        className="mr-3 min-h-control min-w-0 flex-1 font-inter text-input text-primary outline-none"
       />
       {props.value !== '' && (
         <IconButton
