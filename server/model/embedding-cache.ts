@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { loadEncoder, resolveEncoderFile } from '../src/vision/encoder';
+import { EMBEDDING_SIZE, type EncodedPhoto, splitEncoderOutput } from '../src/vision/features';
 import { DEFAULT_MODEL_DIRECTORY, downloadModel } from '../src/vision/model-download';
 import { preprocessPhoto } from '../src/vision/preprocessing';
 import type { View } from './augmentation/views';
@@ -10,9 +11,8 @@ import type { View } from './augmentation/views';
 const CACHE_ROOT = '.cache/embeddings';
 const PROGRESS_INTERVAL = 500;
 
-export interface EmbeddedView extends View {
-  embedding: Float32Array;
-}
+/** Patches take 400 kB a photo, so `patches` is empty except for original photos with a condition. */
+export type EmbeddedView = View & EncodedPhoto;
 
 function hashContent(content: Buffer): string {
   return createHash('sha256').update(content).digest('hex');
@@ -39,14 +39,17 @@ export async function embedViews(views: readonly View[]): Promise<EmbeddedView[]
     if (index % PROGRESS_INTERVAL === 0)
       console.error(`Embedding images: ${index} of ${views.length}`);
     const pixels = await readPixels(view);
-    const cachePath = path.join(CACHE_ROOT, graphHash, hashContent(pixels));
+    const hasPatches = view.recipeName === null && view.condition !== '';
+    const fileName = hashContent(pixels) + (hasPatches ? '.patches' : '');
+    const cachePath = path.join(CACHE_ROOT, graphHash, fileName);
     if (!existsSync(cachePath)) {
       const partialPath = `${cachePath}.${process.pid}.partial`;
-      await writeFile(partialPath, await encoder.embedPixels(pixels));
+      const output = await encoder.embedPixels(pixels);
+      await writeFile(partialPath, hasPatches ? output : output.subarray(0, EMBEDDING_SIZE));
       await rename(partialPath, cachePath);
     }
-    const embedding = new Float32Array(new Uint8Array(await readFile(cachePath)).buffer);
-    embeddedViews.push({ ...view, embedding });
+    const cachedOutput = new Float32Array(new Uint8Array(await readFile(cachePath)).buffer);
+    embeddedViews.push({ ...view, ...splitEncoderOutput(cachedOutput) });
   }
   await encoder.close();
   return embeddedViews;

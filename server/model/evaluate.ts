@@ -1,6 +1,6 @@
 import { Command, InvalidArgumentError } from 'commander';
+import { computeCropLogit } from '../src/vision/crop-check';
 import { loadHeads } from '../src/vision/onnx-classifier';
-import { computeLogit } from '../src/vision/vector';
 import { createOriginalView, createTrainingViews } from './augmentation/views';
 import { readDataset } from './dataset';
 import { embedViews } from './embedding-cache';
@@ -36,7 +36,7 @@ async function evaluateHeads(directory: string, options: { sample?: number }): P
   );
   const scores = unseen.map((sample) => ({
     sample,
-    logit: computeLogit(heads.cropCheck, sample.features.cropCheck),
+    logit: computeCropLogit(heads.cropCheck, sample.features),
   }));
   const diagnoses = diagnoseSamples(heads.diagnosis, unseen);
   printCropCheckReport('heads.json on photos that it was not trained on', scores);

@@ -15,7 +15,9 @@ async function trainHeads(directory: string, { output }: { output: string }): Pr
   if (photos.length === 0)
     throw new Error(`labels.csv in ${directory} has no row with split=train`);
   const views = await embedViews(createTrainingViews(photos));
-  const standardization = fitStandardization(views.filter(isOriginal));
+  const standardization = fitStandardization(
+    views.filter(isOriginal).map(({ embedding }) => embedding),
+  );
   const samples = createSamples(views, standardization);
 
   const cropCheck = trainCropCheck(samples);

@@ -108,7 +108,7 @@ def add_transformer_layer(graph: GraphBuilder, tokens: str, prefix: str) -> tupl
 
 
 def add_pooling(graph: GraphBuilder, layer_outputs: list[str], attention: str) -> list[str]:
-    """Returns the blocks of the embedding, in the order that src/vision/features.ts describes."""
+    """Returns the pooled blocks and the patch tokens, in the order that src/vision/features.ts describes."""
     add = graph.add_node
     tokens = {layer: graph.add_normalization(layer_outputs[layer], "layernorm") for layer in (8, 10, 11, 12)}
     patches = {layer: add("Slice", value, [1], [TOKEN_COUNT], [0]) for layer, value in tokens.items()}
@@ -117,7 +117,8 @@ def add_pooling(graph: GraphBuilder, layer_outputs: list[str], attention: str) -
     means = {layer: add("MatMul", weights, patches[layer]) for layer in (12, 11, 10)}
     residuals = [add("Sub", patches[layer], means[layer]) for layer in (12, 10)]
     deviations = [add("Sqrt", add("MatMul", weights, add("Mul", value, value))) for value in residuals]
-    return [add("Slice", tokens[12], [0], [1], [0]), *means.values(), *deviations, add("ReduceMean", patches[8], [0])]
+    pooled = [add("Slice", tokens[12], [0], [1], [0]), *means.values(), *deviations, add("ReduceMean", patches[8], [0])]
+    return [*pooled, patches[11]]
 
 
 def export_graph(model_directory: Path) -> None:
@@ -128,10 +129,10 @@ def export_graph(model_directory: Path) -> None:
         layer_outputs.append(tokens)
     blocks = add_pooling(graph, layer_outputs, attention)
     definition = helper.make_graph(
-        [*graph.nodes, helper.make_node("Concat", blocks, ["embedding"], axis=1)],
+        [*graph.nodes, helper.make_node("Concat", blocks, ["embedding"], axis=0)],
         "dinov2_small_pooled",
         [helper.make_tensor_value_info("pixels", TensorProto.UINT8, [INPUT_SIZE, INPUT_SIZE, 3])],
-        [helper.make_tensor_value_info("embedding", TensorProto.FLOAT, [1, len(blocks) * WIDTH])],
+        [helper.make_tensor_value_info("embedding", TensorProto.FLOAT, [len(blocks) - 1 + GRID_SIZE**2, WIDTH])],
         graph.initializers.values(),
     )
     onnx.save(helper.make_model(definition, opset_imports=[helper.make_opsetid("", 20)], ir_version=9), GRAPH_PATH)

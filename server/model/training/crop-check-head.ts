@@ -1,10 +1,17 @@
-import { computeLogit, type LinearUnit } from '../../src/vision/vector';
-import { applyPrior, fitLogisticRegression } from './linear-models';
+import { computeCropLogit } from '../../src/vision/crop-check';
+import type { CropCheckHead } from '../../src/vision/heads';
+import { computeDotProduct, computeLogit } from '../../src/vision/vector';
+import { applyPrior, computeCentroid, fitLogisticRegression } from './linear-models';
 import { groupByKey, isOriginal, type Sample } from './samples';
 
 /** The assumed share of crop photos among those that farmers send. Confidence is calibrated to it. */
 export const CROP_PRIOR = 0.75;
 const MINIMUM_GROUP_SIZE = 30;
+const SIMILARITY_WEIGHT = 12;
+/** Augmented crop images, such as a pest on a hand, have no prototype, so they weigh more. */
+const AUGMENTED_CROP_WEIGHT = 4;
+/** Scales the logits to about 1, so that Platt scaling's bias converges as fast as its slope. */
+const CALIBRATION_INPUT_SCALE = 0.25;
 
 export interface ScoredSample {
   sample: Sample;
@@ -12,8 +19,26 @@ export interface ScoredSample {
   logit: number;
 }
 
-/** Large groups count less per image, so that thousands of leaves do not outweigh a few roots. */
-function fitUncalibratedUnit(samples: readonly Sample[]): LinearUnit {
+function fitPrototypes(samples: readonly Sample[]) {
+  return groupByKey(
+    samples.filter((sample) => sample.isCrop && isOriginal(sample)),
+    ({ source, category, crop }) => `${source}/${category}/${crop}`,
+  ).map(([, group]) => ({
+    source: group[0]!.source,
+    centroid: computeCentroid(group.map(({ features }) => features.cropCheck)),
+  }));
+}
+
+function fitUncalibratedHead(samples: readonly Sample[]): CropCheckHead {
+  const prototypes = fitPrototypes(samples);
+  // A farmer's photo has no prototype from its own source, so a training image gets none either.
+  const computeOutOfSourceSimilarity = ({ sources, features }: Sample) =>
+    Math.max(
+      0,
+      ...prototypes
+        .filter(({ source }) => !sources.includes(source))
+        .map(({ centroid }) => computeDotProduct(centroid, features.cropCheck)),
+    );
   const groups = groupByKey(
     samples,
     (sample) => sample.recipeName ?? `${sample.source}/${sample.category}`,
@@ -21,14 +46,22 @@ function fitUncalibratedUnit(samples: readonly Sample[]): LinearUnit {
   const examples = groups.flatMap(([, group]) =>
     group.map((sample) => ({
       features: sample.features.cropCheck,
+      offset: SIMILARITY_WEIGHT * computeOutOfSourceSimilarity(sample),
       isPositive: sample.isCrop,
-      weight: 1 / Math.sqrt(Math.max(group.length, MINIMUM_GROUP_SIZE)),
+      // Large groups count less per image, so that thousands of leaves do not outweigh a few roots.
+      weight:
+        (sample.isCrop && !isOriginal(sample) ? AUGMENTED_CROP_WEIGHT : 1) /
+        Math.sqrt(Math.max(group.length, MINIMUM_GROUP_SIZE)),
     })),
   );
-  return fitLogisticRegression(applyPrior(examples, 0.5), { regularization: 0.2, learningRate: 2 });
+  return {
+    ...fitLogisticRegression(applyPrior(examples, 0.5), { regularization: 0.5, learningRate: 2 }),
+    prototypes: prototypes.map(({ centroid }) => centroid),
+    similarityWeight: SIMILARITY_WEIGHT,
+  };
 }
 
-/** Scores each photo with a unit that saw no pixel of the photo's source. */
+/** Scores each photo with a head that saw no pixel of the photo's source. */
 function scoreOutOfSource(
   samples: readonly Sample[],
   trainingSamples: readonly Sample[],
@@ -42,10 +75,10 @@ function scoreOutOfSource(
             'Give each farm or camera its own source.',
         );
       }
-      const unit = fitUncalibratedUnit(remaining);
+      const head = fitUncalibratedHead(remaining);
       return heldOut.map((sample) => ({
         sample,
-        logit: computeLogit(unit, sample.features.cropCheck),
+        logit: computeCropLogit(head, sample.features),
       }));
     },
   );
@@ -53,7 +86,7 @@ function scoreOutOfSource(
 
 /** Trains on the train split, with Platt scaling fitted on its leave-one-source-out scores. */
 export function trainCropCheck(samples: readonly Sample[]): {
-  head: LinearUnit;
+  head: CropCheckHead;
   outOfSourceScores: ScoredSample[];
 } {
   const trainingSamples = samples.filter(
@@ -63,20 +96,24 @@ export function trainCropCheck(samples: readonly Sample[]): {
   const calibrationExamples = scores
     .filter(({ sample }) => sample.split === 'train')
     .map(({ sample, logit }) => ({
-      features: Float32Array.of(logit),
+      features: Float32Array.of(CALIBRATION_INPUT_SCALE * logit),
       isPositive: sample.isCrop,
       weight: 1,
     }));
   const calibration = fitLogisticRegression(applyPrior(calibrationExamples, CROP_PRIOR), {
-    regularization: 1,
-    learningRate: 0.05,
+    regularization: 0.05,
+    learningRate: 0.5,
   });
-  const calibrateLogit = (logit: number) => computeLogit(calibration, Float32Array.of(logit));
-  const { weights, bias } = fitUncalibratedUnit(trainingSamples);
+  const calibrateLogit = (logit: number) =>
+    computeLogit(calibration, Float32Array.of(CALIBRATION_INPUT_SCALE * logit));
+  const slope = CALIBRATION_INPUT_SCALE * calibration.weights[0]!;
+  const { weights, bias, prototypes, similarityWeight } = fitUncalibratedHead(trainingSamples);
   return {
     head: {
-      weights: weights.map((weight) => weight * calibration.weights[0]!),
+      weights: weights.map((weight) => weight * slope),
       bias: calibrateLogit(bias),
+      prototypes,
+      similarityWeight: similarityWeight * slope,
     },
     outOfSourceScores: scores.map(({ sample, logit }) => ({
       sample,

@@ -1,3 +1,4 @@
+import { poolPatches } from '../../src/vision/attention-pooling';
 import {
   diagnosePhotos,
   HEALTHY,
@@ -6,11 +7,12 @@ import {
 } from '../../src/vision/diagnosis';
 import type { DiagnosisHead } from '../../src/vision/heads';
 import type { Diagnosis } from '../../src/vision/photo-classifier';
-import { computeDotProduct, computeSoftmax, normalizeVector } from '../../src/vision/vector';
+import { computeDotProduct, computeSoftmax } from '../../src/vision/vector';
 import { createRandom } from '../random';
+import { fitAttentionHead } from './attention-head';
 import {
-  addScaledVector,
   applyPrior,
+  computeCentroid,
   fitLinearUnits,
   fitLogisticRegression,
 } from './linear-models';
@@ -38,9 +40,7 @@ export function hasCondition(sample: Sample): boolean {
 
 function fitDistribution(samples: readonly Sample[]) {
   const vectors = samples.map((sample) => sample.features.similarity);
-  const sum = new Float32Array(vectors[0]!.length);
-  for (const vector of vectors) addScaledVector(sum, vector, 1);
-  const centroid = normalizeVector(sum);
+  const centroid = computeCentroid(vectors);
   const similarities = Float32Array.from(vectors, (vector) =>
     computeDotProduct(centroid, vector),
   ).sort();
@@ -104,12 +104,15 @@ export function fitDiagnosisHead(samples: readonly Sample[], hintThreshold: numb
       );
     },
   });
+  const { pooling, classWeights } = fitAttentionHead(groups);
   return {
     classes: labels.map((label, index) => ({
       ...label,
       ...units[index]!,
+      attentionWeights: classWeights[index]!,
       ...fitDistribution(groups[index]!),
     })),
+    pooling,
     background: units.at(-1)!,
     health: fitHealthUnit(labelled),
     hintThreshold,
@@ -125,7 +128,11 @@ export function diagnoseSamples(
     .filter(
       (sample) => isOriginal(sample) && hasCondition(sample) && isCropCovered(head, sample.crop),
     )
-    .map((sample) => ({ sample, ...diagnosePhotos(head, [sample.features], sample.crop) }));
+    .map((sample) => {
+      const { pooledPatches } = poolPatches(head.pooling, sample.patches);
+      const features = { ...sample.features, pooledPatches };
+      return { sample, ...diagnosePhotos(head, [features], sample.crop) };
+    });
 }
 
 /** The lowest threshold at which the hints reach `HINT_PRECISION`, overall and in each large source. */

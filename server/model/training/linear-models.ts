@@ -1,4 +1,11 @@
-import { computeLogit, computeSigmoid, computeSum, type LinearUnit } from '../../src/vision/vector';
+import {
+  addScaledVector,
+  computeLogit,
+  computeSigmoid,
+  computeSum,
+  type LinearUnit,
+  normalizeVector,
+} from '../../src/vision/vector';
 import { shuffleByKey } from '../random';
 
 const EPOCH_COUNT = 8;
@@ -16,8 +23,11 @@ interface Objective<Example> {
   computeGradients(example: Example, logits: number[]): number[];
 }
 
-export function addScaledVector(target: Float32Array, source: Float32Array, scale: number): void {
-  for (let index = 0; index < target.length; index++) target[index]! += scale * source[index]!;
+/** The unit vector along the mean of `vectors`. */
+export function computeCentroid(vectors: readonly Float32Array[]): Float32Array {
+  const sum = new Float32Array(vectors[0]!.length);
+  for (const vector of vectors) addScaledVector(sum, vector, 1);
+  return normalizeVector(sum);
 }
 
 /** Seeded stochastic gradient descent, with a learning rate that falls linearly to zero. */
@@ -73,14 +83,15 @@ export function applyPrior<Example extends WeightedLabel>(
   }));
 }
 
+/** An example's `offset` is a fixed term of its logit, which the returned unit leaves out. */
 export function fitLogisticRegression(
-  examples: readonly (WeightedLabel & { features: Float32Array })[],
+  examples: readonly (WeightedLabel & { features: Float32Array; offset?: number })[],
   options: { regularization: number; learningRate: number },
 ): LinearUnit {
   return fitLinearUnits(examples, {
     ...options,
     unitCount: 1,
-    computeGradients: ({ isPositive, weight }, logits) =>
-      logits.map((logit) => weight * (computeSigmoid(logit) - Number(isPositive))),
+    computeGradients: ({ isPositive, weight, offset = 0 }, logits) =>
+      logits.map((logit) => weight * (computeSigmoid(logit + offset) - Number(isPositive))),
   })[0]!;
 }

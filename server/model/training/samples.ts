@@ -1,9 +1,4 @@
-import {
-  EMBEDDING_SIZE,
-  extractFeatures,
-  type Features,
-  type Standardization,
-} from '../../src/vision/features';
+import { extractFeatures, type Features, type Standardization } from '../../src/vision/features';
 import { computeSum } from '../../src/vision/vector';
 import type { EmbeddedView } from '../embedding-cache';
 
@@ -15,15 +10,14 @@ export function isOriginal(view: EmbeddedView): boolean {
   return view.recipeName === null;
 }
 
-export function fitStandardization(views: readonly EmbeddedView[]): Standardization {
-  const computeMean = (getValue: (embedding: Float32Array) => number) =>
-    computeSum(views.map(({ embedding }) => getValue(embedding))) / views.length;
-  const mean = new Float32Array(EMBEDDING_SIZE).map((_, index) =>
-    computeMean((embedding) => embedding[index]!),
+export function fitStandardization(vectors: readonly Float32Array[]): Standardization {
+  const computeMean = (getValue: (vector: Float32Array) => number) =>
+    computeSum(vectors.map(getValue)) / vectors.length;
+  const mean = new Float32Array(vectors[0]?.length ?? 1).map((_, index) =>
+    computeMean((vector) => vector[index]!),
   );
   const deviation = mean.map(
-    (center, index) =>
-      Math.sqrt(computeMean((embedding) => (embedding[index]! - center) ** 2)) || 1,
+    (center, index) => Math.sqrt(computeMean((vector) => (vector[index]! - center) ** 2)) || 1,
   );
   return { mean, deviation };
 }

@@ -21,6 +21,18 @@ export const OTHER_CROP_LOGIT_OFFSET = -2;
 /** Out of distribution, a linear head is overconfident. */
 const OUT_OF_DISTRIBUTION_DISCOUNT = 0.5;
 const CANDIDATE_COUNT = 3;
+const LINEAR_LOGIT_WEIGHT = 0.35;
+const ATTENTION_LOGIT_WEIGHT = 0.75;
+/**
+ * The attention head is overconfident on the lesions of an unknown condition, so a hint also needs
+ * this confidence from the linear head alone.
+ */
+const MINIMUM_LINEAR_CONFIDENCE = 0.85;
+
+export interface DiagnosisFeatures extends Features {
+  /** From `poolPatches`. */
+  pooledPatches: Float32Array;
+}
 
 /** With one known condition there is nothing to choose between. */
 export function isCropCovered(head: DiagnosisHead, cropId: string): boolean {
@@ -32,17 +44,30 @@ function rankCandidates<Candidate extends AiCandidate>(candidates: Candidate[]):
 }
 
 /** Scores every condition of `cropId`, in an order that does not depend on the photo. */
-function scorePhoto(head: DiagnosisHead, features: Features, cropId: string) {
-  const probabilities = computeSoftmax(
-    [...head.classes, { ...head.background, crop: null }].map(
-      (unit) =>
-        computeLogit(unit, features.diagnosis) +
-        (unit.crop === cropId ? 0 : OTHER_CROP_LOGIT_OFFSET),
+function scorePhoto(head: DiagnosisHead, features: DiagnosisFeatures, cropId: string) {
+  const logits = [...head.classes, { ...head.background, crop: null }].map(
+    (unit) =>
+      computeLogit(unit, features.diagnosis) + (unit.crop === cropId ? 0 : OTHER_CROP_LOGIT_OFFSET),
+  );
+  const selectCropItems = <Item>(items: readonly Item[]) =>
+    items.filter((_, index) => head.classes[index]?.crop === cropId);
+  const linearProbabilities = selectCropItems(computeSoftmax(logits));
+  // The attention head only redistributes the probability that the linear head gives the crop.
+  const cropProbability = computeSum(linearProbabilities);
+  const cropUnits = selectCropItems(head.classes);
+  const conditionProbabilities = computeSoftmax(
+    selectCropItems(logits).map(
+      (logit, index) =>
+        LINEAR_LOGIT_WEIGHT * logit +
+        ATTENTION_LOGIT_WEIGHT *
+          computeDotProduct(cropUnits[index]!.attentionWeights, features.pooledPatches),
     ),
   );
-  const cropClasses = head.classes
-    .map((unit, index) => ({ ...unit, confidence: probabilities[index]! }))
-    .filter(({ crop }) => crop === cropId);
+  const cropClasses = cropUnits.map((unit, index) => ({
+    ...unit,
+    confidence: cropProbability * conditionProbabilities[index]!,
+    linearConfidence: linearProbabilities[index]!,
+  }));
   const { centroid, minimumSimilarity } = rankCandidates(cropClasses)[0]!;
   const isInDistribution = computeDotProduct(centroid, features.similarity) >= minimumSimilarity;
   if (cropClasses.some(({ condition }) => condition === HEALTHY)) {
@@ -51,12 +76,13 @@ function scorePhoto(head: DiagnosisHead, features: Features, cropId: string) {
 
   // A crop that was trained on diseased plants alone takes "healthy" from the other crops.
   const healthyProbability = computeSigmoid(computeLogit(head.health, features.diagnosis));
-  const candidates = cropClasses.map(({ condition, confidence }) => ({
+  const candidates = cropClasses.map(({ condition, confidence, linearConfidence }) => ({
     condition,
     confidence: confidence * (1 - healthyProbability),
+    linearConfidence: linearConfidence * (1 - healthyProbability),
   }));
-  const cropProbability = computeSum(cropClasses.map(({ confidence }) => confidence));
-  candidates.push({ condition: HEALTHY, confidence: cropProbability * healthyProbability });
+  const confidence = cropProbability * healthyProbability;
+  candidates.push({ condition: HEALTHY, confidence, linearConfidence: confidence });
   return { candidates, isInDistribution };
 }
 
@@ -66,7 +92,7 @@ function scorePhoto(head: DiagnosisHead, features: Features, cropId: string) {
  */
 export function diagnosePhotos(
   head: DiagnosisHead,
-  photos: readonly Features[],
+  photos: readonly DiagnosisFeatures[],
   cropId: string,
 ): Diagnosis {
   if (photos.length === 0 || !isCropCovered(head, cropId)) return { hint: null, candidates: [] };
@@ -75,18 +101,27 @@ export function diagnosePhotos(
   const isInDistribution = allScores.some((score) => score.isInDistribution);
   const scores = allScores.filter((score) => score.isInDistribution === isInDistribution);
   const photoWeight = (isInDistribution ? 1 : OUT_OF_DISTRIBUTION_DISCOUNT) / scores.length;
-  const candidates = rankCandidates(
+  const computeMean = (index: number, key: 'confidence' | 'linearConfidence') =>
+    photoWeight * computeSum(scores.map((score) => score.candidates[index]![key]));
+  const ranking = rankCandidates(
     scores[0]!.candidates.map(({ condition }, index) => ({
       condition,
-      confidence:
-        photoWeight * computeSum(scores.map((score) => score.candidates[index]!.confidence)),
+      confidence: computeMean(index, 'confidence'),
+      linearConfidence: computeMean(index, 'linearConfidence'),
     })),
-  ).slice(0, CANDIDATE_COUNT);
+  );
+  const candidates = ranking
+    .slice(0, CANDIDATE_COUNT)
+    .map(({ condition, confidence }) => ({ condition, confidence }));
 
-  const best = candidates[0]!;
+  const best = ranking[0]!;
   const isTrainedClass = head.classes.some(
     ({ crop, condition }) => crop === cropId && condition === best.condition,
   );
-  const isConfident = isInDistribution && isTrainedClass && best.confidence >= head.hintThreshold;
+  const isConfident =
+    isInDistribution &&
+    isTrainedClass &&
+    best.confidence >= head.hintThreshold &&
+    best.linearConfidence >= MINIMUM_LINEAR_CONFIDENCE;
   return { hint: isConfident ? best.condition : null, candidates };
 }

@@ -9,7 +9,7 @@ export const ENCODER_THREAD_COUNT = Math.min(4, availableParallelism());
 const RESPONSE_TIMEOUT_MS = 60_000;
 
 export interface Encoder {
-  /** Takes the output of `preprocessPhoto`. Calls must not overlap. */
+  /** From `preprocessPhoto`'s output to `splitEncoderOutput`'s input. Calls must not overlap. */
   embedPixels(pixels: Uint8Array): Promise<Float32Array>;
   close(): Promise<void>;
 }

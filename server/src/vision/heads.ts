@@ -23,24 +23,33 @@ const vectorCodec = z.codec(
 );
 
 const linearUnitSchema = z.object({ weights: vectorCodec, bias: z.number() });
+const standardizationSchema = z.object({ mean: vectorCodec, deviation: vectorCodec });
 
 /** The format of `model/heads.json`. `parse` reads it and `encode` produces it. */
 export const headsSchema = z.object({
   trainingSources: z.array(z.string()),
-  standardization: z.object({ mean: vectorCodec, deviation: vectorCodec }),
+  standardization: standardizationSchema,
   /** The calibrated log-odds that a photo shows a crop. */
-  cropCheck: linearUnitSchema,
+  cropCheck: z.object({
+    ...linearUnitSchema.shape,
+    /** The centroids of the crop photos, by source, category and crop. */
+    prototypes: z.array(vectorCodec),
+    similarityWeight: z.number(),
+  }),
   diagnosis: z.object({
     classes: z.array(
       z.object({
         crop: z.string(),
         condition: z.string(),
         ...linearUnitSchema.shape,
+        /** Weights on the output of `pooling`. They compare only the classes of one crop. */
+        attentionWeights: vectorCodec,
         centroid: vectorCodec,
         /** A photo whose cosine with `centroid` is lower is out of the class's distribution. */
         minimumSimilarity: z.number(),
       }),
     ),
+    pooling: z.object({ queries: z.array(vectorCodec), standardization: standardizationSchema }),
     /** The class of photos with nothing to diagnose, such as field views and produce. */
     background: linearUnitSchema,
     /** The log-odds that a plant of any crop is healthy. */
@@ -50,4 +59,6 @@ export const headsSchema = z.object({
 });
 
 export type Heads = z.output<typeof headsSchema>;
+export type CropCheckHead = Heads['cropCheck'];
 export type DiagnosisHead = Heads['diagnosis'];
+export type AttentionPooling = DiagnosisHead['pooling'];

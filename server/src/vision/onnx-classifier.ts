@@ -1,12 +1,13 @@
 import storedHeads from '../../model/heads.json' with { type: 'json' };
-import { getCropCheckResult } from './crop-check';
+import { poolPatches } from './attention-pooling';
+import { computeCropLogit, getCropCheckResult } from './crop-check';
 import { diagnosePhotos } from './diagnosis';
 import { createEmbeddingQueue } from './embedding-queue';
 import { type Encoder, loadEncoder } from './encoder';
-import { EMBEDDING_SIZE, extractFeatures } from './features';
+import { EMBEDDING_SIZE, extractFeatures, splitEncoderOutput } from './features';
 import { type Heads, headsSchema } from './heads';
 import type { PhotoClassifier } from './photo-classifier';
-import { computeLogit } from './vector';
+import { computeSum, concatenateVectors } from './vector';
 
 export interface OnnxPhotoClassifier extends PhotoClassifier {
   /** Stops the encoder process, which otherwise ends with this process. */
@@ -19,20 +20,27 @@ export function loadHeads(): Heads {
 
 export function createPhotoClassifier(encoder: Encoder, heads: Heads): OnnxPhotoClassifier {
   const embedPhoto = createEmbeddingQueue(encoder);
+  const { pooling } = heads.diagnosis;
+  // Pooled patches are valid only for the queries that pooled them, so the stored vector ends
+  // with a checksum of those.
+  const checksum = Float32Array.of(computeSum(pooling.queries.flatMap((query) => [...query])));
   return {
     async analyzePhoto({ content, priority }) {
-      const embedding = await embedPhoto(content, priority);
+      const { embedding, patches } = splitEncoderOutput(await embedPhoto(content, priority));
       const features = extractFeatures(embedding, heads.standardization);
+      const { pooledPatches } = poolPatches(pooling, patches);
       return {
-        ...getCropCheckResult(computeLogit(heads.cropCheck, features.cropCheck)),
-        embedding,
+        ...getCropCheckResult(computeCropLogit(heads.cropCheck, features)),
+        embedding: concatenateVectors([embedding, pooledPatches, checksum]),
       };
     },
     diagnoseReport(embeddings, cropId) {
-      // An embedding of another size was stored by another classifier.
       const photos = embeddings
-        .filter((embedding) => embedding.length === EMBEDDING_SIZE)
-        .map((embedding) => extractFeatures(embedding, heads.standardization));
+        .filter((stored) => stored.at(-1) === checksum[0])
+        .map((stored) => ({
+          ...extractFeatures(stored.subarray(0, EMBEDDING_SIZE), heads.standardization),
+          pooledPatches: stored.subarray(EMBEDDING_SIZE, -1),
+        }));
       return diagnosePhotos(heads.diagnosis, photos, cropId);
     },
     close: () => encoder.close(),

@@ -1,7 +1,7 @@
 import type { AiCandidate, CropCheckResult } from '@plotside/contract';
 
 export interface PhotoAnalysis extends CropCheckResult {
-  /** The encoder's output. It is stored with the photo, so that each photo is embedded once. */
+  /** The encoder's pooled output. It is stored with the photo, so that each is embedded once. */
   embedding: Float32Array;
 }
 

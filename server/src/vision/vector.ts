@@ -13,6 +13,20 @@ export function computeDotProduct(first: Float32Array, second: Float32Array): nu
   return sum;
 }
 
+export function addScaledVector(target: Float32Array, source: Float32Array, scale: number): void {
+  for (let index = 0; index < target.length; index++) target[index]! += scale * source[index]!;
+}
+
+export function concatenateVectors(vectors: readonly Float32Array[]): Float32Array {
+  const result = new Float32Array(computeSum(vectors.map(({ length }) => length)));
+  let offset = 0;
+  for (const vector of vectors) {
+    result.set(vector, offset);
+    offset += vector.length;
+  }
+  return result;
+}
+
 export function normalizeVector(vector: Float32Array): Float32Array {
   const norm = Math.sqrt(computeDotProduct(vector, vector)) || 1;
   return vector.map((value) => value / norm);

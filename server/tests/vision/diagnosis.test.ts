@@ -25,6 +25,7 @@ const head = {
       crop,
       condition,
       ...createUnit(name),
+      attentionWeights: createUnit(name).weights,
       centroid: Float32Array.of(1),
       minimumSimilarity: 0.5,
     };
@@ -34,10 +35,11 @@ const head = {
   hintThreshold: 0.8,
 };
 
-function createPhoto(logits, similarity = 1) {
+function createPhoto(logits, similarity = 1, attentionLogits = logits) {
   return {
     diagnosis: Float32Array.from(UNIT_NAMES, (name) => logits[name] ?? 0),
     similarity: Float32Array.of(similarity),
+    pooledPatches: Float32Array.from(UNIT_NAMES, (name) => attentionLogits[name] ?? 0),
   };
 }
 
@@ -72,6 +74,25 @@ describe('the diagnosis', () => {
       expect(candidates[0].confidence).toBeLessThan(0.1);
     },
   );
+
+  it('is unsure when the linear head and the attention head disagree', () => {
+    const photo = createPhoto({ 'maize/rust': 8 }, 1, { 'maize/leaf_blight': 7, 'maize/rust': 2 });
+    const { hint, candidates } = diagnosePhotos(head, [photo], 'maize');
+    expect(hint).toBeNull();
+    expect(candidates[1].confidence).toBeGreaterThan(0.2);
+  });
+
+  it('gives no hint that only the attention head is sure of', () => {
+    const photo = createPhoto({ 'maize/rust': 8, 'maize/healthy': 7 }, 1, { 'maize/rust': 12 });
+    const { hint, candidates } = diagnosePhotos(head, [photo], 'maize');
+    expect(hint).toBeNull();
+    expect(candidates[0].condition).toBe('rust');
+  });
+
+  it('gains no certainty from the attention head when the photo shows another crop', () => {
+    const photo = createPhoto({ 'potato/late_blight': 12 }, 1, { 'maize/rust': 30 });
+    expect(diagnosePhotos(head, [photo], 'maize').candidates[0].confidence).toBeLessThan(0.1);
+  });
 
   it('is unsure of a photo that is far from the training photos', () => {
     const { hint, candidates } = diagnosePhotos(

@@ -1,11 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { crops, getPhotoCropCheck } from '@plotside/contract';
+import { drawWall } from '@plotside/dev/seed/drawings';
 import { describe, expect, it } from 'vitest';
 import { getCropCheckResult } from '../../src/vision/crop-check';
 import { isCropCovered } from '../../src/vision/diagnosis';
 import { EMBEDDING_SIZE, extractFeatures } from '../../src/vision/features';
 import { headsSchema } from '../../src/vision/heads';
 import { createPhotoClassifier, loadHeads } from '../../src/vision/onnx-classifier';
+import { normalizeVector } from '../../src/vision/vector';
 
 const heads = loadHeads();
 const coveredClasses = heads.diagnosis.classes.filter(({ crop }) =>
@@ -23,7 +25,7 @@ describe('the trained heads', () => {
   });
 
   it('keep their values when stored and read', () => {
-    const cropCheck = { weights: Float32Array.of(-2, 0, 0.123), bias: 1 };
+    const cropCheck = { ...heads.cropCheck, weights: Float32Array.of(-2, 0, 0.123) };
     const { weights } = headsSchema.parse(headsSchema.encode({ ...heads, cropCheck })).cropCheck;
     expect([...weights]).toEqual([-2, 0, expect.closeTo(0.123, 4)]);
   });
@@ -46,6 +48,26 @@ describe('the trained heads', () => {
       hint: null,
       candidates: [],
     });
+  });
+
+  it('give no diagnosis from embeddings that were stored before a retraining', async () => {
+    const { pooling } = heads.diagnosis;
+    const outputSize = EMBEDDING_SIZE + pooling.queries[0].length;
+    const encoder = { embedPixels: async () => new Float32Array(outputSize) };
+    const classifier = createPhotoClassifier(encoder, heads);
+    const retrainedClassifier = createPhotoClassifier(encoder, {
+      ...heads,
+      diagnosis: {
+        ...heads.diagnosis,
+        pooling: { ...pooling, queries: pooling.queries.map(normalizeVector) },
+      },
+    });
+    const { embedding } = await classifier.analyzePhoto({
+      content: await drawWall(),
+      priority: 'interactive',
+    });
+    expect(classifier.diagnoseReport([embedding], 'maize').candidates).toHaveLength(3);
+    expect(retrainedClassifier.diagnoseReport([embedding], 'maize').candidates).toEqual([]);
   });
 });
 
