@@ -201,6 +201,12 @@ test('a quote and a history row each scroll to their message and highlight it', 
   const highlightedRow = page.getByRole('listitem').and(page.locator('[aria-selected="true"]'));
   const expectHighlight = (sequence) =>
     expect(highlightedRow.filter({ hasText: `Note ${sequence}.` })).toBeInViewport(WHOLE_ROW);
+  async function jumpToLatest() {
+    await getJumpButton(page).click();
+    await expect(getMessageRow(page, 'Last week')).toBeInViewport(WHOLE_ROW);
+    // FlashList repeats `scrollToEnd` after 200 ms, which would undo a jump made meanwhile.
+    await waitForScrollEnd(page);
+  }
   await openFeed(page);
 
   for (const [text, sequence] of [
@@ -209,8 +215,7 @@ test('a quote and a history row each scroll to their message and highlight it', 
   ]) {
     await getMessageRow(page, text).getByRole('button').click();
     await expectHighlight(sequence);
-    await getJumpButton(page).click();
-    await expect(getMessageRow(page, 'Last week')).toBeInViewport(WHOLE_ROW);
+    await jumpToLatest();
   }
 
   for (let visit = 1; visit <= 2; visit += 1) {
@@ -218,7 +223,7 @@ test('a quote and a history row each scroll to their message and highlight it', 
     await page.getByRole('button', { name: 'Note 191.' }).click();
     await expectHighlight(191);
     await expect(highlightedRow).toHaveCount(0);
-    await getJumpButton(page).click();
+    await jumpToLatest();
   }
 });
 

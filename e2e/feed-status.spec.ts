@@ -40,6 +40,7 @@ test('closing a plot notifies the farmer, and their next message reopens it', as
   await sendText(farmerPage, 'One more question');
   await expect(getBanner(farmerPage, 'Closed')).toBeHidden();
   expect(await fetchPlot(farmer, plot.id)).toMatchObject({ status: 'open' });
+  await expect(getButton(technicianPage, 'Close plot')).toBeVisible();
 
   await technician.callRoute('closePlot', { params: { id: plot.id } });
   await getButton(technicianPage, 'Reopen').click();
