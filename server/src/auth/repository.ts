@@ -63,7 +63,7 @@ export async function consumeCode(
   if (clientId) {
     await transaction
       .insertInto('oneTimeCodes')
-      .values({ ...code, inviteCode: null, consumerClientId: clientId })
+      .values({ ...code, inviteCode: null, attemptCount: 0, consumerClientId: clientId })
       .execute();
   }
   return code;

@@ -150,3 +150,14 @@ test('a profile update changes only the given fields, and a new name reaches the
     farmer: { name: 'Demo Grower' },
   });
 });
+
+test('a sign-in with a clientId leaves the next code all of its attempts', async () => {
+  const contact = createContact();
+  for (const clientId of ['first-phone', 'second-phone']) {
+    const code = await requestCode(server, contact);
+    await guessWrongly(contact, [code], 4);
+    const body = { contact, code, clientId };
+    const { user } = await server.anonymousClient.callRoute('verifyOtp', { body });
+    expect(user.email).toBe(contact);
+  }
+});
