@@ -1,8 +1,6 @@
 import type { Invite } from '@plotside/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '@/app/routes';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -11,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useInvitesQuery } from '@/store/directory-api';
 import { InviteCard } from './InviteCard';
+import { NewInviteButton } from './NewInviteButton';
 
 /** Whether every invite to the same contact has expired. Only the operator invites admins. */
 function canRepeatInvite({ contact, role }: Invite, invites: Invite[]): boolean {
@@ -48,19 +47,14 @@ function InviteList() {
   );
 }
 
-export function InvitesScreen({ navigation }: ScreenProps<'Invites'>) {
+export function InvitesScreen() {
   const { t } = useTranslation('invites');
   return (
     <Screen>
       <Header title={t('list.title')} />
       <OfflineBanner />
       <InviteList />
-      <Button
-        icon="plus"
-        label={t('form.title')}
-        className="mx-4 mb-4 mt-2"
-        onPress={() => navigation.navigate('InviteForm')}
-      />
+      <NewInviteButton />
     </Screen>
   );
 }

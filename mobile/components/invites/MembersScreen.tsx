@@ -3,8 +3,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '@/app/routes';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -19,6 +17,7 @@ import { selectUser } from '@/store/session';
 import { buildMemberRows } from './member-rows';
 import { MemberCard } from './MemberCard';
 import { MemberTransfer } from './MemberTransfer';
+import { NewInviteButton } from './NewInviteButton';
 
 function MemberList() {
   const { t } = useTranslation(['invites', 'inbox']);
@@ -75,7 +74,7 @@ function MemberList() {
   );
 }
 
-export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
+export function MembersScreen() {
   const { t } = useTranslation('invites');
   const cooperativeName = useAppSelector(selectUser)?.cooperativeName ?? undefined;
   return (
@@ -83,12 +82,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
       <Header title={t('members.title')} subtitle={cooperativeName} />
       <OfflineBanner />
       <MemberList />
-      <Button
-        icon="plus"
-        label={t('form.title')}
-        className="mx-4 mb-4 mt-2"
-        onPress={() => navigation.navigate('InviteForm')}
-      />
+      <NewInviteButton />
     </Screen>
   );
 }
